@@ -1,0 +1,5 @@
+import type {Instant} from '../pace/time';
+
+export interface Clock {
+  now(): Instant;
+}
