@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import {parseSync, traverse, types, type NodePath} from '@babel/core';
+
+function isProperty(
+  node: types.Node,
+  name: string,
+): node is types.ObjectProperty {
+  return types.isObjectProperty(node) && types.isIdentifier(node.key, {name});
+}
+
+/** True of the function in `<Screen name={screen} getComponent={() => …} />`. */
+function isGetComponent(path: NodePath, screen: string): boolean {
+  const props = path.parentPath?.parent;
+  return (
+    path.isFunction() &&
+    isProperty(path.parent, 'getComponent') &&
+    types.isObjectExpression(props) &&
+    props.properties.some(
+      prop =>
+        isProperty(prop, 'name') &&
+        types.isStringLiteral(prop.value, {value: screen}),
+    )
+  );
+}
+
+/**
+ * The positions of the imports that a bundled module loads nowhere but in one
+ * screen's `getComponent`, which the navigator calls when that screen opens.
+ */
+export function screenImports(code: string, screen: string): number[] {
+  // Either of these has the navigator call `getComponent` ahead of time.
+  if (/\blazy: false|\.preload\(/.test(code)) {
+    return [];
+  }
+  const tree = parseSync(`(${code})`, {
+    configFile: false,
+    sourceType: 'script',
+  });
+  assert(tree);
+
+  const inside = new Set<number>();
+  const outside = new Set<number>();
+  traverse(tree, {
+    MemberExpression(path) {
+      const {object, property} = path.node;
+      if (
+        types.isIdentifier(object, {name: '_dependencyMap'}) &&
+        types.isNumericLiteral(property)
+      ) {
+        const gate = path.findParent(parent => isGetComponent(parent, screen));
+        (gate ? inside : outside).add(property.value);
+      }
+    },
+  });
+  return [...inside].filter(position => !outside.has(position));
+}
