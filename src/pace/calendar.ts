@@ -3,6 +3,7 @@ import {addMonths} from 'date-fns/addMonths';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatISO} from 'date-fns/formatISO';
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
+import {getISODay} from 'date-fns/getISODay';
 import {parseISO} from 'date-fns/parseISO';
 import {sequence, twoDigits} from './numbers';
 
@@ -41,6 +42,11 @@ export function earlier<T extends LogicalDate | Month>(a: T, b: T): T {
 
 export function later<T extends LogicalDate | Month>(a: T, b: T): T {
   return a > b ? a : b;
+}
+
+/** Monday is 1. */
+export function weekdayOf(date: LogicalDate): number {
+  return getISODay(parseISO(date));
 }
 
 export function monthOf(date: LogicalDate): Month {

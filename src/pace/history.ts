@@ -28,16 +28,19 @@ export interface Tally {
   average: number | null;
 }
 
-export interface MonthSummary {
+export interface MonthTally {
   month: Month;
-  days: HistoryDay[];
   tally: Tally;
+}
+
+export interface MonthSummary extends MonthTally {
+  days: HistoryDay[];
   daysWithin: number;
   daysOver: number;
 }
 
 export interface YearSummary {
-  months: {month: Month; tally: Tally}[];
+  months: MonthTally[];
   tally: Tally;
 }
 

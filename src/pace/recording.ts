@@ -47,6 +47,8 @@ export function isCloseToAnother(
   );
 }
 
-export function isClockBehind(recordTimes: Instant[], now: Instant): boolean {
-  return recordTimes.some(time => minutesBetween(time, now) < 0);
+export function isClockBehind(records: SmokeRecord[], now: Instant): boolean {
+  return records.some(
+    record => minutesBetween(toInstant(record.smokedAt), now) < 0,
+  );
 }

@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {JSXElementConstructor} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import type {Storage} from 'redux-persist';
 import type {Repository} from '../storage/Repository';
@@ -17,5 +17,5 @@ export interface Services {
   repository: Repository;
   clock: Clock;
   flagStorage: Storage;
-  Gradient: ComponentType<GradientProps>;
+  Gradient: JSXElementConstructor<GradientProps>;
 }

@@ -1,0 +1,124 @@
+import {
+  isCloseToAnother,
+  resolvePickedTime,
+  type OutOfRange,
+  type PickedTime,
+} from '../pace/recording';
+import {
+  toTimestamp,
+  type Instant,
+  type Timestamp,
+  type WallMinute,
+} from '../pace/time';
+import type {SmokeRecord} from '../pace/types';
+import {commitToToday} from './commit';
+import type {Thunk} from './createStore';
+import {selectPacedDay} from './selectors';
+import {syncDayTarget} from './syncDayTarget';
+import {needsClockWarning, pacedDayOf, type Today} from './today';
+
+export interface TimeChoice {
+  /** A picked time. Without one, the record is for now. */
+  minute?: WallMinute;
+  /** The user has said yes to "Record again?". */
+  again?: boolean;
+}
+
+export interface Saved {
+  kind: 'saved';
+  record: SmokeRecord;
+  /** The clock was behind an earlier record, and Home's warning now won't say so. */
+  endedClockWarning: boolean;
+}
+
+export type Refusal = OutOfRange | {kind: 'dayOver'};
+export type RecordOutcome = Saved | Refusal | {kind: 'tooClose'};
+
+type TimeVerdict =
+  {kind: 'allowed'; smokedAt: Timestamp} | Exclude<RecordOutcome, Saved>;
+
+function judgeTime(
+  {minute, again}: TimeChoice,
+  today: Today,
+  others: SmokeRecord[],
+  now: Instant,
+): TimeVerdict {
+  const picked: PickedTime =
+    minute === undefined
+      ? {kind: 'inRange', at: now}
+      : resolvePickedTime(minute, pacedDayOf(today), now);
+  if (picked.kind === 'outOfRange') {
+    return picked;
+  }
+  const smokedAt = toTimestamp(picked.at);
+  return !again && isCloseToAnother(smokedAt, others)
+    ? {kind: 'tooClose'}
+    : {kind: 'allowed', smokedAt};
+}
+
+/** Lets a picker refuse a time while it is still open. */
+export function checkPickedTime(minute: WallMinute): Thunk<PickedTime> {
+  return (_, getState, {clock}) =>
+    resolvePickedTime(minute, selectPacedDay(getState()), clock.now());
+}
+
+export function addRecord(
+  choice: TimeChoice = {},
+): Thunk<Promise<RecordOutcome>> {
+  return commitToToday(async (tx, today, now) => {
+    const verdict = judgeTime(choice, today, today.records, now);
+    if (verdict.kind !== 'allowed') {
+      return verdict;
+    }
+    const record = await tx.addRecord({
+      smokedAt: verdict.smokedAt,
+      logicalDate: today.date,
+      isBaseline: today.settings.baselineActive,
+      createdAt: toTimestamp(now),
+      updatedAt: toTimestamp(now),
+    });
+    const records = [...today.records, record];
+    const isFirst = records.length === 1;
+    const after = {...today, records, addedLast: record};
+    await syncDayTarget(tx, after, isFirst ? today.settings : undefined);
+
+    const endedClockWarning =
+      needsClockWarning(today, now) && !needsClockWarning(after, now);
+    return {kind: 'saved', record, endedClockWarning};
+  });
+}
+
+export function moveRecord(
+  id: number,
+  choice: TimeChoice,
+): Thunk<Promise<RecordOutcome>> {
+  return commitToToday<RecordOutcome>(async (tx, today, now) => {
+    const moved = today.records.find(record => record.id === id);
+    if (!moved) {
+      return {kind: 'dayOver'};
+    }
+    const others = today.records.filter(record => record !== moved);
+    const verdict = judgeTime(choice, today, others, now);
+    if (verdict.kind !== 'allowed') {
+      return verdict;
+    }
+    const change = {smokedAt: verdict.smokedAt, updatedAt: toTimestamp(now)};
+    await tx.updateRecord(id, change);
+    const record = {...moved, ...change};
+    return {kind: 'saved', record, endedClockWarning: false};
+  });
+}
+
+/** Serves Undo too, which just after the day change reaches into yesterday. */
+export function removeRecord(id: number): Thunk<Promise<void>> {
+  return commitToToday(
+    async (tx, today) => {
+      await tx.deleteRecord(id);
+      const records = today.records.filter(record => record.id !== id);
+      if (records.length < today.records.length) {
+        await syncDayTarget(tx, {...today, records});
+      }
+    },
+    {rereadRecent: true},
+  );
+}
