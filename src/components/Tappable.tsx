@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** What a screen reader says. No control goes without. */
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Tappable({
+  label,
+  onPress,
+  style,
+  ...rest
+}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.65},
+  disabled: {opacity: 0.4},
+});

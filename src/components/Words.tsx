@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {
+  fonts,
+  lineHeights,
+  metrics,
+  type ColorName,
+  type FontSize,
+  type FontWeight,
+} from '../theme/tokens';
+import {useColors} from '../theme/useColors';
+
+interface Props extends TextProps {
+  size?: FontSize;
+  weight?: FontWeight;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+/** All of the app's text, in its typeface, sizes and colours. */
+export function Words({
+  size = 16,
+  weight = 'regular',
+  color = 'text',
+  centered = false,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const look = {
+    color: useColors()[color],
+    fontFamily: fonts[weight],
+    fontSize: size,
+    lineHeight: lineHeights[size],
+  };
+  return (
+    <Text
+      maxFontSizeMultiplier={metrics.maxFontScale}
+      style={[styles.words, look, centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  words: {fontVariant: ['tabular-nums']},
+  centered: {textAlign: 'center'},
+});

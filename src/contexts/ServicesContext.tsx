@@ -1,0 +1,11 @@
+import {createContext} from 'react';
+import type {Services} from '../services/Services';
+import {useProvided} from './useProvided';
+
+const ServicesContext = createContext<Services | null>(null);
+
+export const ServicesProvider = ServicesContext.Provider;
+
+export function useServices(): Services {
+  return useProvided(ServicesContext, 'ServicesProvider');
+}
