@@ -1,0 +1,76 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from '../components/Icon';
+import {Tappable} from '../components/Tappable';
+import {Words} from '../components/Words';
+import type {TabRoutes} from '../screens/routes';
+import {metrics, softShadow} from '../theme/tokens';
+import {useColors} from '../theme/useColors';
+import {useWidths} from '../theme/useWidths';
+
+const ICONS: Record<keyof TabRoutes, {chosen: IconName; idle: IconName}> = {
+  Home: {chosen: 'home', idle: 'home-outline'},
+  Today: {chosen: 'list', idle: 'list-outline'},
+  History: {chosen: 'bar-chart', idle: 'bar-chart-outline'},
+  Settings: {chosen: 'settings', idle: 'settings-outline'},
+};
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const colors = useColors();
+  const bar = {
+    backgroundColor: colors.tabBar,
+    marginHorizontal: useWidths().isNarrow ? 4 : 10,
+    marginBottom: Math.max(insets.bottom, 12),
+  };
+  const disc = {backgroundColor: colors.card};
+
+  return (
+    <View role="tablist" style={[styles.bar, bar]}>
+      {state.routes.map(({key, name}, index) => {
+        const isChosen = index === state.index;
+        const {chosen, idle} = ICONS[name as keyof TabRoutes];
+        return (
+          <Tappable
+            key={key}
+            role="tab"
+            label={name}
+            aria-selected={isChosen}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}>
+            <View collapsable={false} style={[styles.disc, isChosen && disc]}>
+              <Icon
+                name={isChosen ? chosen : idle}
+                color={isChosen ? 'accent' : 'text'}
+                size={22}
+              />
+            </View>
+            <Words size={12} weight="semibold">
+              {name}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderRadius: metrics.radius,
+    boxShadow: softShadow,
+  },
+  tab: {flexGrow: 1, minWidth: 64, alignItems: 'center', paddingVertical: 6},
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 7,
+    borderRadius: 30,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Meter, type MeterColors} from '../../components/Meter';
+import {RowGroup} from '../../components/RowGroup';
+import {Spread} from '../../components/Spread';
+import {Words} from '../../components/Words';
+import type {BaselineDay} from '../../pace/baseline';
+import type {BaselineReport} from '../../store/baselineReads';
+import {formatDate, formatDateRange} from '../../text/dates';
+import {NO_FIGURE} from '../../text/figures';
+import {useTextScale} from '../../theme/useTextScale';
+
+const BAR: MeterColors = ['barWithin', 'barWithin'];
+
+export function BaselineDays({
+  report: {days, span, isRunning},
+}: {
+  report: BaselineReport;
+}): ReactElement {
+  const textScale = useTextScale();
+  const most = Math.max(...days.map(day => day.count));
+
+  const noteFor = ({kind, date}: BaselineDay): string => {
+    if (kind === 'empty') {
+      return 'Nothing recorded';
+    }
+    return isRunning && date !== span.from
+      ? 'Today, counts once it ends'
+      : 'Partial day, not counted';
+  };
+
+  return (
+    <RowGroup title={isRunning ? 'Days so far' : formatDateRange(span)}>
+      {days.map(day => (
+        <Spread accessible key={day.date} style={styles.row}>
+          <Words style={{minWidth: 92 * textScale}}>
+            {formatDate(day.date, 'short')}
+          </Words>
+          <View style={styles.measure}>
+            {day.kind === 'full' ? (
+              <Meter value={day.count} outOf={most} colors={BAR} />
+            ) : (
+              <Words size={12} color="muted" style={styles.note}>
+                {noteFor(day)}
+              </Words>
+            )}
+            <Words weight="bold" style={styles.count}>
+              {day.kind === 'empty' ? NO_FIGURE : day.count}
+            </Words>
+          </View>
+        </Spread>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {minHeight: 45, paddingVertical: 6},
+  measure: {
+    flexGrow: 1,
+    flexBasis: 140,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  note: {flex: 1},
+  count: {minWidth: 22, textAlign: 'right'},
+});

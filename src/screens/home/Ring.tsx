@@ -1,0 +1,57 @@
+import {useState, type PropsWithChildren, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {clamp} from '../../pace/numbers';
+import {useWidths} from '../../theme/useWidths';
+import {RingTrack} from './RingTrack';
+
+interface Props {
+  /** From 0 to 1. */
+  filled: number;
+  /** What a screen reader says for the ring and all that is in it. */
+  label: string;
+  compact?: boolean;
+}
+
+const USUAL_SIZE = 216;
+const COMPACT_SIZE = 148;
+const SIDE_ROOM = 36;
+
+/** The ring grows around large text as far as it can, and then shrinks the text. */
+export function Ring({
+  filled,
+  label,
+  compact = false,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
+  const [needed, setNeeded] = useState(0);
+  const least = compact ? COMPACT_SIZE : USUAL_SIZE;
+  const size = clamp(needed, least, useWidths().content);
+  const transform = [{scale: size / Math.max(size, needed)}];
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      testID="home-ring"
+      style={[styles.ring, {width: size, height: size}]}>
+      <RingTrack size={size} filled={filled} />
+      <View style={[styles.stage, {transform}]}>
+        <View
+          style={styles.face}
+          onLayout={({nativeEvent: {layout}}) =>
+            setNeeded(Math.max(layout.width + SIDE_ROOM, layout.height * 1.6))
+          }>
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  // Wider than any face, so that the text is measured before it could wrap.
+  stage: {position: 'absolute', width: 600, alignItems: 'center'},
+  face: {alignItems: 'center'},
+});
