@@ -1,0 +1,48 @@
+import {scenes} from './support/scenes';
+import {test} from './support/test';
+
+const SIZES = [
+  {width: 390, height: 844},
+  {width: 320, height: 568},
+];
+
+/** Room for whatever eases or measures itself to finish. */
+const SETTLE_MS = 350;
+
+function hiddenByScrolling() {
+  const overflows = [...document.querySelectorAll('div')]
+    .filter(box => getComputedStyle(box).overflowY === 'auto')
+    .map(box => box.scrollHeight - box.clientHeight);
+  return Math.min(2400, Math.max(0, ...overflows));
+}
+
+for (const {name, reach} of scenes) {
+  test(name, async ({lull, page}) => {
+    async function draw(folder, size) {
+      await page.setViewportSize(size);
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({path: `screenshots/${folder}/${name}.png`});
+    }
+
+    /** On a window high enough to show all that would scroll. */
+    async function drawWhole(folder, size) {
+      await page.setViewportSize(size);
+      await page.waitForTimeout(SETTLE_MS);
+      const height = size.height + (await page.evaluate(hiddenByScrolling));
+      await draw(folder, {...size, height});
+    }
+
+    await reach(lull);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({colorScheme});
+      for (const size of SIZES) {
+        await draw(`${size.width}-${colorScheme}`, size);
+      }
+    }
+    await drawWhole('390-whole', SIZES[0]);
+    await lull.doubleTextSize();
+    for (const size of SIZES) {
+      await drawWhole(`${size.width}-large-text`, size);
+    }
+  });
+}

@@ -1,0 +1,9 @@
+/** The storage that redux-persist is handed, in memory. */
+export function createMemoryFlags() {
+  const items = new Map();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+    removeItem: async key => items.delete(key),
+  };
+}
