@@ -1,23 +1,23 @@
 import {isOurs, type BundledModule} from './bundledModules';
 import {screenImports} from './screenImports';
 
-const SCREEN_BY_LIBRARY = {
-  'react-native-gifted-charts': 'History',
-  joi: 'Setup',
+const ROUTES_BY_LIBRARY = {
+  'react-native-gifted-charts': ['History'],
+  joi: ['FirstSetup', 'Setup'],
 };
 
 /**
- * Every file that could load while a screen stays shut, with the chain of
+ * Every file that could load while some routes stay shut, with the chain of
  * imports that leads to it. It assumes that every import runs, even an inlined
- * one, unless it sits behind that screen's `getComponent`.
+ * one, unless it sits behind their `getComponent`.
  */
 function loadableWithout(
-  screen: string,
+  routes: string[],
   modules: BundledModule[],
 ): Map<string, string> {
   const importsByFile = new Map(
     modules.map(bundled => {
-      const shut = isOurs(bundled) ? screenImports(bundled.code, screen) : [];
+      const shut = isOurs(bundled) ? screenImports(bundled.code, routes) : [];
       const open = bundled.imports.filter(
         ({position}) => !shut.includes(position),
       );
@@ -38,14 +38,14 @@ function loadableWithout(
 }
 
 export function deferredLibraryFaults(modules: BundledModule[]): string[] {
-  return Object.entries(SCREEN_BY_LIBRARY).flatMap(([library, screen]) => {
+  return Object.entries(ROUTES_BY_LIBRARY).flatMap(([library, routes]) => {
     const folder = `node_modules/${library}/`;
     if (!modules.some(({file}) => file.startsWith(folder))) {
       return [`${library} is not in the bundle`];
     }
-    return [...loadableWithout(screen, modules)]
+    return [...loadableWithout(routes, modules)]
       .filter(([file]) => file.startsWith(folder))
       .slice(0, 1)
-      .map(([, chain]) => `${library} can load before ${screen}: ${chain}`);
+      .map(([, chain]) => `${library} can load early: ${chain}`);
   });
 }

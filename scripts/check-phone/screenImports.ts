@@ -8,8 +8,8 @@ function isProperty(
   return types.isObjectProperty(node) && types.isIdentifier(node.key, {name});
 }
 
-/** True of the function in `<Screen name={screen} getComponent={() => …} />`. */
-function isGetComponent(path: NodePath, screen: string): boolean {
+/** True of the function in `<Screen name={route} getComponent={() => …} />`. */
+function isGetComponent(path: NodePath, routes: string[]): boolean {
   const props = path.parentPath?.parent;
   return (
     path.isFunction() &&
@@ -18,16 +18,17 @@ function isGetComponent(path: NodePath, screen: string): boolean {
     props.properties.some(
       prop =>
         isProperty(prop, 'name') &&
-        types.isStringLiteral(prop.value, {value: screen}),
+        types.isStringLiteral(prop.value) &&
+        routes.includes(prop.value.value),
     )
   );
 }
 
 /**
- * The positions of the imports that a bundled module loads nowhere but in one
- * screen's `getComponent`, which the navigator calls when that screen opens.
+ * The positions of the imports that a bundled module loads nowhere but in these
+ * routes' `getComponent`, which the navigator calls when a route opens.
  */
-export function screenImports(code: string, screen: string): number[] {
+export function screenImports(code: string, routes: string[]): number[] {
   // Either of these has the navigator call `getComponent` ahead of time.
   if (/\blazy: false|\.preload\(/.test(code)) {
     return [];
@@ -47,7 +48,7 @@ export function screenImports(code: string, screen: string): number[] {
         types.isIdentifier(object, {name: '_dependencyMap'}) &&
         types.isNumericLiteral(property)
       ) {
-        const gate = path.findParent(parent => isGetComponent(parent, screen));
+        const gate = path.findParent(parent => isGetComponent(parent, routes));
         (gate ? inside : outside).add(property.value);
       }
     },
