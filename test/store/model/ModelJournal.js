@@ -113,7 +113,7 @@ export class ModelJournal {
     }
     const isClose = other =>
       other.id !== movedId && Math.abs(other.instant - instant) < MINUTE;
-    if (!again && today.some(isClose)) {
+    if (!again && this.records.some(isClose)) {
       return 'tooClose';
     }
     save({
@@ -152,6 +152,9 @@ export class ModelJournal {
     this.records = this.records.filter(record => record !== removed);
     if (removed?.logicalDate === date) {
       this.snapshot(date);
+    } else if (removed?.isBaseline) {
+      // Left unchecked: once clocks jump, another day has no one end to judge by.
+      delete this.targets[removed.logicalDate].baselineDay;
     }
   }
 
