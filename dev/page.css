@@ -14,6 +14,19 @@ body,
   scrollbar-width: none;
 }
 
+:focus-visible {
+  outline: 2px solid #428bff;
+  outline-offset: -2px;
+}
+
+/* A picker's arrow, set in from the edge as on Android. */
+select {
+  appearance: none;
+  background: right 12px center / 12px no-repeat
+    url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 8'><path d='M1 1.5l5 5 5-5' fill='none' stroke='%2376879A' stroke-width='2' stroke-linecap='round'/></svg>");
+  cursor: pointer;
+}
+
 .workbench {
   display: flex;
   flex: 1;

@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   SafeAreaProvider,
@@ -14,22 +14,23 @@ import {ToastProvider} from './contexts/ToastContext';
 import {Launch} from './navigation/Launch';
 import type {Services} from './services/Services';
 import {createStore} from './store/createStore';
+import {ColorsProvider} from './theme/useColors';
 
 export function App({services}: {services: Services}): ReactElement {
   const [{store, persistor}] = useState(() => createStore(services));
-  const isDark = useColorScheme() === 'dark';
 
   return (
     <GestureHandlerRootView role="main" style={styles.app}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider value={services}>
           <Provider store={store}>
             <ToastProvider>
               <PromptProvider>
-                <Launch persistor={persistor} />
-                <ToastHost />
-                <PromptHost />
+                <ColorsProvider>
+                  <Launch persistor={persistor} />
+                  <ToastHost />
+                  <PromptHost />
+                </ColorsProvider>
               </PromptProvider>
             </ToastProvider>
           </Provider>

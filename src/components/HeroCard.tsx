@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useScreenSize} from '../theme/useScreenSize';
 import {Caption} from './Caption';
 import {Card} from './Card';
 import {Words} from './Words';
@@ -19,12 +20,15 @@ export function HeroCard({
   headline,
   detail,
 }: Props): ReactElement {
+  const {isNarrow} = useScreenSize();
+  // At 200 % text, a narrow phone holds four characters of the large size.
+  const isLarge = figure !== undefined && (!isNarrow || figure.length <= 4);
   return (
     <Card accessible ground="hero" style={styles.card}>
       <Caption centered color="onHeroMuted" style={styles.inset}>
         {caption}
       </Caption>
-      <Words centered size={figure ? 52 : 28} weight="bold" color="onHero">
+      <Words centered size={isLarge ? 52 : 28} weight="bold" color="onHero">
         {figure ?? headline}
       </Words>
       <Words centered color="onHeroMuted" style={styles.inset}>

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useScreenSize} from '../theme/useScreenSize';
 import {Icon, type IconName} from './Icon';
 import {Spread} from './Spread';
 import {Words} from './Words';
@@ -12,6 +13,9 @@ export interface IconRowProps {
   destructive?: boolean;
 }
 
+/** With less room than this, the value moves under the title. */
+const LEAST_TITLE_WIDTH = 92;
+
 export function IconRow({
   icon,
   title,
@@ -20,11 +24,12 @@ export function IconRow({
   destructive = false,
   trailing,
 }: IconRowProps & {trailing?: ReactNode}): ReactElement {
+  const flexBasis = LEAST_TITLE_WIDTH * useScreenSize().textScale;
   return (
     <View style={styles.row}>
       <Icon name={icon} color={destructive ? 'destructive' : 'accent'} />
       <Spread style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[styles.words, {flexBasis}]}>
           <Words color={destructive ? 'destructive' : 'text'}>{title}</Words>
           {detail !== undefined && (
             <Words size={12} color="muted">
@@ -33,7 +38,7 @@ export function IconRow({
           )}
         </View>
         {value !== undefined && (
-          <Words weight="bold" style={styles.words}>
+          <Words weight="bold" style={styles.value}>
             {value}
           </Words>
         )}
@@ -52,5 +57,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   middle: {flex: 1},
-  words: {flexShrink: 1},
+  words: {flexGrow: 1, flexShrink: 1},
+  value: {flexShrink: 1},
 });

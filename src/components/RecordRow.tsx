@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {DayEntry} from '../pace/intervals';
 import {wordInterval} from '../text/records';
 import {formatTime, type TimeFormat} from '../text/times';
-import {useWidths} from '../theme/useWidths';
+import {useScreenSize} from '../theme/useScreenSize';
 import {Card} from './Card';
 import {Chip} from './Chip';
 import {INTERVAL_CHIPS} from './chips';
@@ -30,7 +30,7 @@ function Row({
   const gap = wordInterval(interval);
   const chip = badge && INTERVAL_CHIPS[badge];
   const label = [time, gap, chip?.label].filter(Boolean).join(', ');
-  const {isNarrow} = useWidths();
+  const {isNarrow} = useScreenSize();
 
   const card = (
     <Card ground="tint" style={styles.card}>

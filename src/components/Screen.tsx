@@ -78,7 +78,11 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  pinnedHeader: {paddingHorizontal: metrics.gutter, paddingVertical: 4},
+  pinnedHeader: {
+    paddingHorizontal: metrics.gutter,
+    paddingTop: 4,
+    paddingBottom: 8,
+  },
   content: {
     flexGrow: 1,
     gap: metrics.gap,

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {metrics} from '../theme/tokens';
-import {useWidths} from '../theme/useWidths';
+import {useScreenSize} from '../theme/useScreenSize';
 import {RoundButton} from './RoundButton';
 import {Spread} from './Spread';
 import {Words} from './Words';
@@ -17,7 +17,7 @@ export function ScreenHeader({
   onBack,
   accessory,
 }: ScreenHeaderProps): ReactElement {
-  const size = useWidths().isNarrow ? 20 : 24;
+  const size = useScreenSize().isNarrow ? 20 : 24;
   return (
     <View style={styles.header}>
       {onBack && (

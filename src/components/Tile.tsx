@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useScreenSize} from '../theme/useScreenSize';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Words} from './Words';
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function Tile({value, label, icon, testID}: Props): ReactElement {
+  const {isNarrow} = useScreenSize();
   return (
     <Card
       accessible
@@ -20,7 +22,7 @@ export function Tile({value, label, icon, testID}: Props): ReactElement {
       testID={testID}
       style={styles.tile}>
       {icon && <Icon name={icon} />}
-      <Words centered size={18} weight="bold">
+      <Words centered size={isNarrow ? 16 : 18} weight="bold">
         {value}
       </Words>
       <Words centered size={12} color="muted">

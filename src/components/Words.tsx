@@ -34,7 +34,9 @@ export function Words({
   };
   return (
     <Text
-      maxFontSizeMultiplier={metrics.maxFontScale}
+      maxFontSizeMultiplier={
+        size === 52 ? metrics.tightFontScale : metrics.maxFontScale
+      }
       style={[styles.words, look, centered && styles.centered, style]}
       {...rest}
     />

@@ -7,7 +7,7 @@ import {Words} from '../components/Words';
 import type {TabRoutes} from '../screens/routes';
 import {metrics, softShadow} from '../theme/tokens';
 import {useColors} from '../theme/useColors';
-import {useWidths} from '../theme/useWidths';
+import {useScreenSize} from '../theme/useScreenSize';
 
 const ICONS: Record<keyof TabRoutes, {chosen: IconName; idle: IconName}> = {
   Home: {chosen: 'home', idle: 'home-outline'},
@@ -22,9 +22,10 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const colors = useColors();
+  const {isNarrow} = useScreenSize();
   const bar = {
     backgroundColor: colors.tabBar,
-    marginHorizontal: useWidths().isNarrow ? 4 : 10,
+    marginHorizontal: isNarrow ? 4 : 10,
     marginBottom: Math.max(insets.bottom, 12),
   };
   const disc = {backgroundColor: colors.card};
@@ -41,7 +42,7 @@ export function TabBar({
             label={name}
             aria-selected={isChosen}
             onPress={() => navigation.navigate(name)}
-            style={styles.tab}>
+            style={[styles.tab, !isNarrow && styles.equal]}>
             <View collapsable={false} style={[styles.disc, isChosen && disc]}>
               <Icon
                 name={isChosen ? chosen : idle}
@@ -49,7 +50,11 @@ export function TabBar({
                 size={22}
               />
             </View>
-            <Words size={12} weight="semibold">
+            <Words
+              size={12}
+              weight="semibold"
+              maxFontSizeMultiplier={metrics.tightFontScale}
+              style={isNarrow && styles.tight}>
               {name}
             </Words>
           </Tappable>
@@ -65,12 +70,17 @@ const styles = StyleSheet.create({
     borderRadius: metrics.radius,
     boxShadow: softShadow,
   },
-  tab: {flexGrow: 1, minWidth: 64, alignItems: 'center', paddingVertical: 6},
+  tab: {flexGrow: 1, alignItems: 'center', paddingVertical: 6},
+  equal: {flexBasis: 0},
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 7,
+    minWidth: 38,
+    minHeight: 38,
+    paddingHorizontal: 4,
+    paddingVertical: 3,
     borderRadius: 30,
     overflow: 'hidden',
   },
+  tight: {letterSpacing: -0.4},
 });

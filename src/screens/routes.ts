@@ -22,7 +22,7 @@ export type StackRoutes = {
   Setup: undefined;
   EditRecord: {id: number};
   Day: {date: LogicalDate};
-  Baseline: {sessionId?: number} | undefined;
+  Baseline: {sessionId?: number | 'new'} | undefined;
   About: undefined;
 };
 

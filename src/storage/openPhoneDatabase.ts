@@ -12,7 +12,7 @@ const OPEN_TIMEOUT_MS = 10_000;
  */
 export function openPhoneDatabase(): Promise<SqlDriver> {
   return new Promise((resolve, reject) => {
-    // On iOS a failed open can call neither callback.
+    // If the native side never answers, the user still gets a screen with Retry.
     const timeout = setTimeout(
       () => reject(new Error('The database did not answer')),
       OPEN_TIMEOUT_MS,

@@ -33,8 +33,13 @@ export interface BaselineOverview {
   others: DatedSession[];
 }
 
-/** Shows the session asked for, else the running one, else the latest result. */
-export function readBaseline(id?: number): Thunk<Promise<BaselineOverview>> {
+/**
+ * Shows the session asked for, else the running one, else the latest result.
+ * `new` asks for none, for someone who has come to start one.
+ */
+export function readBaseline(
+  id?: number | 'new',
+): Thunk<Promise<BaselineOverview>> {
   return query(async (tx, state) => {
     const sessions = (await tx.baselines()).reverse().map(session => ({
       session,
@@ -45,7 +50,7 @@ export function readBaseline(id?: number): Thunk<Promise<BaselineOverview>> {
       ({session, isRunning}) => isRunning || session.avgPerDay !== null,
     );
     const shown = sessions.find(({session}) => session.id === id) ?? listed[0];
-    if (!shown) {
+    if (!shown || id === 'new') {
       return {shown: null, others: []};
     }
 

@@ -58,6 +58,6 @@ export function wordAdvice(guidance: Guidance, format: TimeFormat): Advice {
     line:
       guidance.minutesLeft > 0
         ? 'Your smoking hours have not started yet.'
-        : "No hurry. Pacing starts with the day's first record.",
+        : "No hurry. Pacing starts with today's first record.",
   };
 }

@@ -15,7 +15,7 @@ export function wordOffer(offer: Offer, pace: Pace): OfferWords {
     const after = formatBaseInterval({...pace, dailyTarget: offer.target});
     return {
       title: 'A steady week',
-      line: `At ${offer.target} a day, your Base Interval would go from ${before} to ${after}.`,
+      line: `A target of ${offer.target} would lengthen your Base Interval from ${before} to ${after}.`,
       accept: `Lower to ${offer.target}`,
     };
   }

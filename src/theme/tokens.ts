@@ -109,6 +109,8 @@ export const metrics = {
   touch: 44,
   maxScreenWidth: 520,
   maxFontScale: 2,
+  /** For text that is huge already, or has a fixed place such as the tab bar. */
+  tightFontScale: 1.4,
 } as const;
 
 export const softShadow = '0 2px 6px rgba(11, 21, 38, 0.1)';

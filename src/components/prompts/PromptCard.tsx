@@ -20,6 +20,7 @@ export function PromptCard({title, body, cancel}: Prompt): ReactElement {
         onResponderRelease={cancel}
       />
       <ScrollView
+        tabIndex={-1}
         alwaysBounceVertical={false}
         style={[styles.card, {backgroundColor: colors.card}]}
         contentContainerStyle={styles.content}>

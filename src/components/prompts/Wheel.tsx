@@ -61,9 +61,13 @@ export function Wheel({
 const styles = StyleSheet.create({
   wheel: {flex: 1, gap: 6},
   well: {
-    paddingHorizontal: 6,
     borderRadius: metrics.radius,
     overflow: 'hidden',
   },
-  picker: {minHeight: 56, borderWidth: 0, textAlign: 'center'},
+  picker: {
+    minHeight: 56,
+    borderRadius: metrics.radius,
+    borderWidth: 0,
+    textAlign: 'center',
+  },
 });

@@ -8,7 +8,7 @@ import type {BaselineDay} from '../../pace/baseline';
 import type {BaselineReport} from '../../store/baselineReads';
 import {formatDate, formatDateRange} from '../../text/dates';
 import {NO_FIGURE} from '../../text/figures';
-import {useTextScale} from '../../theme/useTextScale';
+import {useScreenSize} from '../../theme/useScreenSize';
 
 const BAR: MeterColors = ['barWithin', 'barWithin'];
 
@@ -17,7 +17,7 @@ export function BaselineDays({
 }: {
   report: BaselineReport;
 }): ReactElement {
-  const textScale = useTextScale();
+  const {textScale} = useScreenSize();
   const most = Math.max(...days.map(day => day.count));
 
   const noteFor = ({kind, date}: BaselineDay): string => {

@@ -6,7 +6,7 @@ import {AxisLabel} from '../../components/AxisLabel';
 import {Tappable} from '../../components/Tappable';
 import type {ColorName} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
-import {useWidths} from '../../theme/useWidths';
+import {useScreenSize} from '../../theme/useScreenSize';
 import {
   AXIS_WIDTH,
   PLOT_HEIGHT,
@@ -40,7 +40,7 @@ const BAR_SHARE = 0.66;
 /** A bar chart with all of its bars in view. */
 export function BarPlot({label, bars}: Props): ReactElement {
   const colors = useColors();
-  const width = useWidths().card;
+  const width = useScreenSize().cardWidth;
   const levels = bars.map(bar => bar.level ?? null);
   const marked = bars.map(bar => bar.marked ?? false);
   const highest = Math.max(...bars.flatMap(bar => [bar.value, bar.level ?? 0]));
@@ -49,33 +49,37 @@ export function BarPlot({label, bars}: Props): ReactElement {
   const spacing = slot * (1 - BAR_SHARE);
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.plot}>
-      <Svg width={width} height={HEIGHT}>
-        <Path d={bandPath(marked, scale)} fill={colors.band} />
-        {scale.gridLines.map(value => (
-          <Fragment key={value}>
-            <Line
-              x1={AXIS_WIDTH}
-              x2={width}
-              y1={yOf(value)}
-              y2={yOf(value)}
-              stroke={colors.track}
-            />
-            <AxisLabel anchor="end" x={AXIS_WIDTH - 5} y={yOf(value) + 4}>
-              {String(value)}
-            </AxisLabel>
-          </Fragment>
-        ))}
-        {bars.map(
-          ({tick}, index) =>
-            tick !== undefined && (
-              <AxisLabel key={index} x={xOf(index + 0.5)} y={HEIGHT - 4}>
-                {tick}
+    <View style={styles.plot}>
+      <View accessible role="img" aria-label={label}>
+        <Svg width={width} height={HEIGHT}>
+          <Path d={bandPath(marked, scale)} fill={colors.band} />
+          {scale.gridLines.map(value => (
+            <Fragment key={value}>
+              <Line
+                x1={AXIS_WIDTH}
+                x2={width}
+                y1={yOf(value)}
+                y2={yOf(value)}
+                stroke={colors.track}
+              />
+              <AxisLabel anchor="end" x={AXIS_WIDTH - 5} y={yOf(value) + 4}>
+                {String(value)}
               </AxisLabel>
-            ),
-        )}
-      </Svg>
-      <View style={[styles.layer, {left: AXIS_WIDTH + spacing / 2}]}>
+            </Fragment>
+          ))}
+          {bars.map(
+            ({tick}, index) =>
+              tick !== undefined && (
+                <AxisLabel key={index} x={xOf(index + 0.5)} y={HEIGHT - 4}>
+                  {tick}
+                </AxisLabel>
+              ),
+          )}
+        </Svg>
+      </View>
+      <View
+        testID="bars"
+        style={[styles.layer, {left: AXIS_WIDTH + spacing / 2}]}>
         <BarChart
           data={bars.map(bar => ({
             value: bar.value,
@@ -89,6 +93,7 @@ export function BarPlot({label, bars}: Props): ReactElement {
           barBorderRadius={Math.min(4, slot / 4)}
           initialSpacing={0}
           endSpacing={0}
+          yAxisExtraHeight={PLOT_TOP}
           yAxisLabelWidth={0}
           yAxisThickness={0}
           xAxisThickness={0}

@@ -6,7 +6,7 @@ import {Words} from '../../components/Words';
 import {weekdayOf, type LogicalDate} from '../../pace/calendar';
 import type {HistoryDay} from '../../pace/history';
 import {sequence} from '../../pace/numbers';
-import {useWidths} from '../../theme/useWidths';
+import {useScreenSize} from '../../theme/useScreenSize';
 import {CalendarCell, DAY_MARKS} from './CalendarCell';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 export function Calendar({days, today, onOpenDay}: Props): ReactElement {
-  const {isNarrow} = useWidths();
+  const {isNarrow} = useScreenSize();
   const blanks = days[0] ? weekdayOf(days[0].date) - 1 : 0;
   const weeks = sequence(0, Math.floor((blanks + days.length - 1) / 7));
 

@@ -6,7 +6,6 @@ import {describeDay} from '../../text/history';
 import type {ColorName} from '../../theme/tokens';
 import {AverageCard} from './AverageCard';
 import {BarPlot, type Bar} from './BarPlot';
-import {steppedPath} from './chartScale';
 
 interface Props {
   summary: MonthSummary;
@@ -37,7 +36,7 @@ export function DailyChart({summary, onOpenDay}: Props): ReactElement {
   const bars = days.map((day, index): Bar => ({
     value: day.count,
     color: BAR_COLORS[day.kind] ?? 'barWithin',
-    level: day.kind === 'uncounted' ? null : day.target,
+    level: day.target,
     tick: index % 7 === 0 ? String(index + 1) : undefined,
     action:
       day.kind === 'uncounted'

@@ -4,6 +4,7 @@ import {Pending} from '../../components/Pending';
 import {RecordRow} from '../../components/RecordRow';
 import {Screen} from '../../components/Screen';
 import {Words} from '../../components/Words';
+import {yearOf} from '../../pace/calendar';
 import {readDay} from '../../store/historyReads';
 import {useTimeFormat} from '../../store/hooks';
 import {useReading} from '../../store/useReading';
@@ -18,7 +19,14 @@ export function Day({navigation, route}: StackProps<'Day'>): ReactElement {
   const {data: day, ...reading} = useReading(readDay, date);
 
   return (
-    <Screen title={formatDate(date, 'long')} onBack={navigation.goBack}>
+    <Screen
+      title={formatDate(date, 'long')}
+      accessory={
+        <Words size={14} color="muted">
+          {yearOf(date)}
+        </Words>
+      }
+      onBack={navigation.goBack}>
       {!day && <Pending {...reading} />}
       {day?.entries.length === 0 && (
         <Notice

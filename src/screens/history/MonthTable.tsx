@@ -10,7 +10,7 @@ import type {MonthTally} from '../../pace/history';
 import {formatMonth} from '../../text/dates';
 import {formatAverage, formatCount} from '../../text/figures';
 import {describeMonth} from '../../text/history';
-import {useTextScale} from '../../theme/useTextScale';
+import {useScreenSize} from '../../theme/useScreenSize';
 
 interface Props {
   rows: MonthTally[];
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function MonthTable({rows, onOpenMonth}: Props): ReactElement {
-  const textScale = useTextScale();
+  const {textScale} = useScreenSize();
   const first = {minWidth: 84 * textScale};
   const last = [styles.last, {minWidth: 76 * textScale}];
   return (

@@ -14,11 +14,9 @@ export interface ChartScale {
 
 export const AXIS_WIDTH = 26;
 export const PLOT_HEIGHT = 112;
-
-/** gifted-charts draws its plot this far below its own top. */
 export const PLOT_TOP = 10;
 
-const MOST_STEPS = 4;
+const MOST_STEPS = 4.5;
 
 export function scaleFor(
   width: number,

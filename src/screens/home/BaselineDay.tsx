@@ -48,5 +48,5 @@ export function BaselineDay({day, fullDays}: BaselineProgress): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: {flexGrow: 0.25, gap: 6},
+  day: {paddingTop: 12, gap: 6},
 });

@@ -4,7 +4,7 @@ import {EarlierToday} from './EarlierToday';
 
 interface Props {
   ring: ReactNode;
-  /** Puts the words beside the ring, which leaves room for an offer. */
+  /** Puts the words beside the ring, for an offer or a short phone. */
   compact?: boolean;
 }
 
@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
   sideBySide: {flexDirection: 'row', flexWrap: 'wrap'},
   words: {alignItems: 'center', justifyContent: 'center', gap: 5},
   // As high as a badge and two lines, so that the ring stays put after a tap.
-  below: {width: '100%', maxWidth: 290, minHeight: 70},
-  beside: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+  below: {width: '100%', maxWidth: 310, minHeight: 70},
+  beside: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
 });

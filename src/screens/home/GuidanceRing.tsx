@@ -5,7 +5,7 @@ import {useAppSelector, useTimeFormat} from '../../store/hooks';
 import {selectGuidance} from '../../store/selectors';
 import {formatCountdown} from '../../text/guidance';
 import {formatInstant} from '../../text/times';
-import {useTextScale} from '../../theme/useTextScale';
+import {useScreenSize} from '../../theme/useScreenSize';
 import {Ring} from './Ring';
 import {RingFigure} from './RingFigure';
 
@@ -15,7 +15,7 @@ const TITLE_EMS = 7;
 export function GuidanceRing({compact}: {compact: boolean}): ReactElement {
   const guidance = useAppSelector(selectGuidance);
   const format = useTimeFormat();
-  const textScale = useTextScale();
+  const {textScale} = useScreenSize();
 
   if (guidance.kind === 'next') {
     const time = formatInstant(guidance.at, format);

@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Tile} from '../../components/Tile';
 import {TileRow} from '../../components/TileRow';
 import {useAppSelector} from '../../store/hooks';
 import {selectCount, selectOffer, selectSettings} from '../../store/selectors';
 import {formatBaseInterval} from '../../text/durations';
+import {metrics} from '../../theme/tokens';
+import {useScreenSize} from '../../theme/useScreenSize';
 import {Advice} from './Advice';
 import {Centrepiece} from './Centrepiece';
 import {GuidanceRing} from './GuidanceRing';
@@ -15,7 +18,7 @@ export function GuidedDay(): ReactElement {
   const settings = useAppSelector(selectSettings);
   const count = useAppSelector(selectCount);
   const offer = useAppSelector(selectOffer);
-  const compact = offer !== null;
+  const compact = useScreenSize().isShort || offer !== null;
   return (
     <>
       <Centrepiece compact={compact} ring={<GuidanceRing compact={compact} />}>
@@ -38,6 +41,12 @@ export function GuidedDay(): ReactElement {
       </TileRow>
       <ProgressPace />
       {offer && <OfferCard offer={offer} pace={settings} />}
+      <View style={styles.toastRoom} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Spare height goes here first, so that the toast hides nothing.
+  toastRoom: {flexGrow: 4, maxHeight: 50, marginTop: -metrics.gap},
+});

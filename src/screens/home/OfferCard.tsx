@@ -49,7 +49,7 @@ export function OfferCard({offer, pace}: Props): ReactElement {
           <Button
             kind="tinted"
             label="Try a Baseline"
-            onPress={() => navigate('Baseline')}
+            onPress={() => navigate('Baseline', {sessionId: 'new'})}
           />
         )}
         <Button

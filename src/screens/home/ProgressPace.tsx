@@ -22,14 +22,17 @@ export function ProgressPace(): ReactElement {
     selectProgress,
     shallowEqual,
   );
+  const caption = PROGRESS_CAPTIONS[state];
   return (
     <Card testID="home-progress" style={styles.card}>
       <Spread>
         <CardTitle>Progress Pace</CardTitle>
         <Spread style={styles.state}>
-          <Words size={12} color="muted">
-            {PROGRESS_CAPTIONS[state]}
-          </Words>
+          {caption !== undefined && (
+            <Words size={12} color="muted">
+              {caption}
+            </Words>
+          )}
           <Chip {...PROGRESS_CHIPS[state]} />
         </Spread>
       </Spread>

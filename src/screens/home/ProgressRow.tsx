@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Meter, type MeterColors} from '../../components/Meter';
 import {Words} from '../../components/Words';
-import {useTextScale} from '../../theme/useTextScale';
+import {useScreenSize} from '../../theme/useScreenSize';
 
 interface Props {
   label: string;
@@ -14,7 +14,7 @@ interface Props {
 const END_WIDTH = 44;
 
 export function ProgressRow({label, percent, colors}: Props): ReactElement {
-  const end = {minWidth: END_WIDTH * useTextScale()};
+  const end = {minWidth: END_WIDTH * useScreenSize().textScale};
   return (
     <View accessible style={styles.row}>
       <Words size={14} color="muted" style={end}>

@@ -1,7 +1,7 @@
 import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {clamp} from '../../pace/numbers';
-import {useWidths} from '../../theme/useWidths';
+import {useScreenSize} from '../../theme/useScreenSize';
 import {RingTrack} from './RingTrack';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 
 const USUAL_SIZE = 216;
 const COMPACT_SIZE = 148;
-const SIDE_ROOM = 36;
+const MARGIN = 14;
 
 /** The ring grows around large text as far as it can, and then shrinks the text. */
 export function Ring({
@@ -25,7 +25,7 @@ export function Ring({
 }: PropsWithChildren<Props>): ReactElement {
   const [needed, setNeeded] = useState(0);
   const least = compact ? COMPACT_SIZE : USUAL_SIZE;
-  const size = clamp(needed, least, useWidths().content);
+  const size = clamp(needed, least, useScreenSize().contentWidth);
   const transform = [{scale: size / Math.max(size, needed)}];
 
   return (
@@ -40,7 +40,7 @@ export function Ring({
         <View
           style={styles.face}
           onLayout={({nativeEvent: {layout}}) =>
-            setNeeded(Math.max(layout.width + SIDE_ROOM, layout.height * 1.6))
+            setNeeded(Math.hypot(layout.width, layout.height) + MARGIN)
           }>
           {children}
         </View>

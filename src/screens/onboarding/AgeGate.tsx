@@ -8,10 +8,12 @@ import {Screen} from '../../components/Screen';
 import {Words} from '../../components/Words';
 import {ageConfirmed} from '../../store/flagsSlice';
 import {useAppDispatch} from '../../store/hooks';
+import {useScreenSize} from '../../theme/useScreenSize';
 import {Logo} from './Logo';
 
 export function AgeGate(): ReactElement {
   const dispatch = useAppDispatch();
+  const {isShort} = useScreenSize();
   const [declined, setDeclined] = useState(false);
 
   if (declined) {
@@ -31,7 +33,7 @@ export function AgeGate(): ReactElement {
     <Screen>
       <View style={styles.welcome}>
         <View style={styles.brand}>
-          <Logo />
+          <Logo size={isShort ? 64 : 120} />
           <Words role="heading" size={52} weight="bold" color="accent">
             Lull
           </Words>

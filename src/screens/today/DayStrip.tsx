@@ -5,7 +5,7 @@ import type {PacedDay} from '../../pace/day';
 import type {Instant} from '../../pace/time';
 import {formatInstant, type TimeFormat} from '../../text/times';
 import {useColors} from '../../theme/useColors';
-import {useWidths} from '../../theme/useWidths';
+import {useScreenSize} from '../../theme/useScreenSize';
 import {STRIP_INSET, layOutStrip} from './stripLayout';
 
 interface Props {
@@ -15,13 +15,19 @@ interface Props {
   format: TimeFormat;
 }
 
+const LABEL_WIDTHS: Record<TimeFormat, number> = {'24h': 34, '12h': 52};
 const ABOVE = 18;
 const BELOW = 24;
 
 export function DayStrip({day, now, next, format}: Props): ReactElement {
   const colors = useColors();
-  const width = useWidths().card;
-  const {xOf, radius, dots, reach, labels} = layOutStrip(day, now, width);
+  const width = useScreenSize().cardWidth;
+  const {xOf, radius, dots, reach, labels} = layOutStrip(
+    day,
+    now,
+    width,
+    LABEL_WIDTHS[format],
+  );
   const half = reach + STRIP_INSET;
   const opens = xOf(day.frame.windowStart) - STRIP_INSET;
   const closes = xOf(day.frame.windowEnd) + STRIP_INSET;

@@ -1,11 +1,12 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {INTERVAL_CHIPS} from '../../components/chips';
 import {HeroCard} from '../../components/HeroCard';
-import {IconRow} from '../../components/IconRow';
-import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
+import {Spread} from '../../components/Spread';
+import {Words} from '../../components/Words';
 import {useAppSelector, useTimeFormat} from '../../store/hooks';
 import {selectDate, selectEntries} from '../../store/selectors';
 import {formatDate} from '../../text/dates';
@@ -58,18 +59,16 @@ export function EditRecord({
         figure={formatTime(entry.minute, format)}
         detail={formatDate(date, 'spoken')}
       />
-      <RowGroup>
-        <IconRow
-          icon="timer-outline"
-          {...(entry.interval === null
-            ? {title: 'The first of the day'}
-            : {
-                title: formatInterval(entry.interval),
-                detail: 'Since the one before',
-              })}
-          trailing={entry.badge && <Chip {...INTERVAL_CHIPS[entry.badge]} />}
-        />
-      </RowGroup>
+      <Card>
+        <Spread>
+          <Words>
+            {entry.interval === null
+              ? 'The first of the day'
+              : `${formatInterval(entry.interval)} after the one before`}
+          </Words>
+          {entry.badge && <Chip {...INTERVAL_CHIPS[entry.badge]} />}
+        </Spread>
+      </Card>
     </Screen>
   );
 }

@@ -21,7 +21,8 @@ export interface StripLayout {
 /** The room at each end, which the band's rounded caps take. */
 export const STRIP_INSET = 9;
 
-const LABEL_WIDTH = 50;
+const LABEL_GAP = 8;
+const HOUR_LABELS_APART = 60;
 const CROWD = 24;
 const MAX_STACK = 24;
 
@@ -30,6 +31,7 @@ export function layOutStrip(
   {frame, times}: PacedDay,
   now: Instant,
   width: number,
+  labelWidth: number,
 ): StripLayout {
   const from = Math.min(frame.windowStart, now, ...times);
   const to = Math.max(frame.windowEnd, now, ...times);
@@ -38,15 +40,17 @@ export function layOutStrip(
   const xOf = (instant: Instant): number =>
     STRIP_INSET + minutesBetween(from, instant) * scale;
 
-  const radius = times.length > CROWD ? 3 : 5;
+  const radius = width / (times.length > CROWD ? 100 : 66);
   const dots = stack(times.map(xOf), 2 * radius + 1);
   const reach = Math.max(0, ...dots.map(dot => Math.abs(dot.y)));
 
   const labels: StripLayout['labels'] = [];
   const ends = [frame.windowStart, frame.windowEnd];
   for (const instant of [...ends, ...wholeHours(from, to, frame, scale)]) {
-    const x = clamp(xOf(instant), LABEL_WIDTH / 2, width - LABEL_WIDTH / 2);
-    if (labels.every(label => Math.abs(label.x - x) >= LABEL_WIDTH)) {
+    const x = clamp(xOf(instant), labelWidth / 2, width - labelWidth / 2);
+    if (
+      labels.every(label => Math.abs(label.x - x) >= labelWidth + LABEL_GAP)
+    ) {
       labels.push({x, instant});
     }
   }
@@ -66,14 +70,14 @@ function stack(xs: number[], spacing: number): StripLayout['dots'] {
   return placed.map(({x, level}) => ({x, y: level * step}));
 }
 
-/** Whole hours at even steps from the start of the hours, a label's width apart. */
+/** Whole hours at even steps from the start of the hours. */
 function wholeHours(
   from: Instant,
   to: Instant,
   {windowStart}: PacedDay['frame'],
   scale: number,
 ): Instant[] {
-  const step = Math.ceil((1.3 * LABEL_WIDTH) / (scale * HOUR_MINUTES));
+  const step = Math.ceil(HOUR_LABELS_APART / (scale * HOUR_MINUTES));
   const offset = wallMinuteOf(windowStart) % HOUR_MINUTES;
   return sequence(-8, 8)
     .map(n => minutesAfter(windowStart, n * step * HOUR_MINUTES - offset))
