@@ -154,6 +154,7 @@ module.exports = {
     {
       files: ['{test,bench}/**/*.js'],
       env: {browser: true, es2022: true, jest: true, node: true},
+      globals: {setTimeZone: 'readonly'},
     },
   ],
 };
