@@ -9,13 +9,6 @@ const SIZES = [
 /** Room for whatever eases or measures itself to finish. */
 const SETTLE_MS = 350;
 
-function hiddenByScrolling() {
-  const overflows = [...document.querySelectorAll('div')]
-    .filter(box => getComputedStyle(box).overflowY === 'auto')
-    .map(box => box.scrollHeight - box.clientHeight);
-  return Math.min(2400, Math.max(0, ...overflows));
-}
-
 for (const {name, reach} of scenes) {
   test(name, async ({lull, page}) => {
     async function draw(folder, size) {
@@ -28,7 +21,7 @@ for (const {name, reach} of scenes) {
     async function drawWhole(folder, size) {
       await page.setViewportSize(size);
       await page.waitForTimeout(SETTLE_MS);
-      const height = size.height + (await page.evaluate(hiddenByScrolling));
+      const height = size.height + (await lull.hiddenByScrolling());
       await draw(folder, {...size, height});
     }
 

@@ -24,13 +24,14 @@ export class Lull {
     await expect(this.button('I am of legal smoking age')).toBeVisible({
       timeout: 60_000,
     });
-    if (history) {
-      const past = await openStore();
-      await history(past);
-      await this.replaceDatabase(past.database.export(), now);
-    } else {
-      await this.returnAt(now);
-    }
+    await (history ? this.relive(now, history) : this.returnAt(now));
+  }
+
+  /** Restarts at `now`, on the database that `history` leaves. Flags stay. */
+  async relive(now, history) {
+    const past = await openStore();
+    await history(past);
+    await this.replaceDatabase(past.database.export(), now);
   }
 
   /** An install with the usual plan, or the one given, and these records. */
@@ -76,6 +77,40 @@ export class Lull {
     );
   }
 
+  /** Waits for the flags, which are written just after the screen changes. */
+  flagsSaved(words) {
+    return this.page.waitForFunction(
+      text => localStorage.getItem('persist:flags').includes(text),
+      words,
+    );
+  }
+
+  /** The boxes of the first chart's bars, left to right, without those of zero. */
+  bars() {
+    return this.id('bars')
+      .first()
+      .evaluate(chart =>
+        [...chart.querySelectorAll('div')]
+          .filter(box =>
+            getComputedStyle(box).backgroundColor.startsWith('rgb('),
+          )
+          .map(box => box.getBoundingClientRect().toJSON())
+          .filter(({height}) => height > 0),
+      );
+  }
+
+  /** How many pixels of content lie beyond what scrolling views show. */
+  hiddenByScrolling() {
+    return this.page.evaluate(() =>
+      Math.max(
+        0,
+        ...[...document.querySelectorAll('div')]
+          .filter(box => getComputedStyle(box).overflowY === 'auto')
+          .map(box => box.scrollHeight - box.clientHeight),
+      ),
+    );
+  }
+
   failNextWrite() {
     return this.page.evaluate(() =>
       window.lullPreview.database.failNextWrite(),
@@ -84,7 +119,7 @@ export class Lull {
 
   /** The browser's own text size doesn't reach the app, so this stands for it. */
   doubleTextSize() {
-    return this.page.addStyleTag({content: 'div[dir=auto] {zoom: 2}'});
+    return this.page.addStyleTag({content: '[dir=auto] {zoom: 2}'});
   }
 
   button(name) {
@@ -141,6 +176,12 @@ export class Lull {
       await this.id(`setup-${field}`).click();
       await this.pickTime(time);
     }
+  }
+
+  async deleteAllData() {
+    await this.tap('Delete all data');
+    await this.confirm();
+    await this.tap('Delete everything');
   }
 
   async recordAt(time) {
