@@ -25,7 +25,7 @@ export interface PacedDay {
 export interface DayMarks {
   /** Dates near now that have a DayTarget. */
   begun: LogicalDate[];
-  /** The date of the latest record that is not after now. */
+  /** The latest date among the records that are not after now. */
   lastLived?: LogicalDate;
 }
 

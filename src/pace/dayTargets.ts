@@ -61,7 +61,7 @@ export function withTargets(
   });
 }
 
-function wasOnAtEndOf(
+export function wasOnAtEndOf(
   date: LogicalDate,
   {startDate, endDate}: BaselineSession,
 ): boolean {

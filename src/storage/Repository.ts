@@ -44,7 +44,7 @@ export interface RepositoryCalls {
   upsertDayTarget(target: DayTarget): Promise<void>;
   /** Led by the one in force on the range's first day, even if that is older. */
   dayTargetsInRange(range: DateRange): Promise<DayTarget[]>;
-  /** The latest Daily Target before `date` that differs from `dailyTarget`. */
+  /** The latest target other than `dailyTarget` that guided a day before `date`. */
   previousTarget(
     dailyTarget: number,
     date: LogicalDate,

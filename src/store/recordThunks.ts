@@ -11,10 +11,11 @@ import {
   type WallMinute,
 } from '../pace/time';
 import type {SmokeRecord} from '../pace/types';
+import type {RepositoryCalls} from '../storage/Repository';
 import {commitToToday} from './commit';
 import type {Thunk} from './createStore';
 import {selectPacedDay} from './selectors';
-import {syncDayTarget} from './syncDayTarget';
+import {syncDayTarget, syncYesterday} from './syncDayTarget';
 import {needsClockWarning, pacedDayOf, type Today} from './today';
 
 export interface TimeChoice {
@@ -37,12 +38,13 @@ export type RecordOutcome = Saved | Refusal | {kind: 'tooClose'};
 type TimeVerdict =
   {kind: 'allowed'; smokedAt: Timestamp} | Exclude<RecordOutcome, Saved>;
 
-function judgeTime(
+async function judgeTime(
+  tx: RepositoryCalls,
   {minute, again}: TimeChoice,
   today: Today,
-  others: SmokeRecord[],
   now: Instant,
-): TimeVerdict {
+  movedId?: number,
+): Promise<TimeVerdict> {
   const picked: PickedTime =
     minute === undefined
       ? {kind: 'inRange', at: now}
@@ -51,6 +53,11 @@ function judgeTime(
     return picked;
   }
   const smokedAt = toTimestamp(picked.at);
+  // Around the day change, the nearest record may belong to another day.
+  const {latest, upcoming} = await tx.landmarksAt(picked.at);
+  const others = [...today.records, latest, upcoming].flatMap(other =>
+    other && other.id !== movedId ? other : [],
+  );
   return !again && isCloseToAnother(smokedAt, others)
     ? {kind: 'tooClose'}
     : {kind: 'allowed', smokedAt};
@@ -66,7 +73,7 @@ export function addRecord(
   choice: TimeChoice = {},
 ): Thunk<Promise<RecordOutcome>> {
   return commitToToday(async (tx, today, now) => {
-    const verdict = judgeTime(choice, today, today.records, now);
+    const verdict = await judgeTime(tx, choice, today, now);
     if (verdict.kind !== 'allowed') {
       return verdict;
     }
@@ -97,8 +104,7 @@ export function moveRecord(
     if (!moved) {
       return {kind: 'dayOver'};
     }
-    const others = today.records.filter(record => record !== moved);
-    const verdict = judgeTime(choice, today, others, now);
+    const verdict = await judgeTime(tx, choice, today, now, id);
     if (verdict.kind !== 'allowed') {
       return verdict;
     }
@@ -117,6 +123,8 @@ export function removeRecord(id: number): Thunk<Promise<void>> {
       const records = today.records.filter(record => record.id !== id);
       if (records.length < today.records.length) {
         await syncDayTarget(tx, {...today, records});
+      } else {
+        await syncYesterday(tx, today);
       }
     },
     {rereadRecent: true},

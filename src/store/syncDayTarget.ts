@@ -1,5 +1,6 @@
 import {shallowEqual} from 'react-redux';
-import {snapshotOf} from '../pace/dayTargets';
+import {shiftDate} from '../pace/calendar';
+import {snapshotOf, wasOnAtEndOf} from '../pace/dayTargets';
 import type {Pace} from '../pace/types';
 import type {RepositoryCalls} from '../storage/Repository';
 import {ownDayTarget, type Today} from './today';
@@ -14,5 +15,21 @@ export async function syncDayTarget(
   const snapshot = snapshotOf(date, pace, settings.baselineActive, records);
   if (!shallowEqual(snapshot, ownDayTarget(today))) {
     await tx.upsertDayTarget(snapshot);
+  }
+}
+
+/** Yesterday stops being a baseline day with the record that made it one. */
+export async function syncYesterday(
+  tx: RepositoryCalls,
+  today: Today,
+): Promise<void> {
+  const date = shiftDate(today.date, -1);
+  const [target] = await tx.dayTargetsInRange({from: date, to: date});
+  if (target?.logicalDate === date && target.baselineDay) {
+    const wasOn = (await tx.baselines()).some(session =>
+      wasOnAtEndOf(date, session),
+    );
+    const records = await tx.recordsForLogicalDate(date);
+    await tx.upsertDayTarget(snapshotOf(date, target, wasOn, records));
   }
 }

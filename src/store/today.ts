@@ -16,11 +16,15 @@ export interface Today extends Landmarks {
 
 function dateAt(
   now: Instant,
-  facts: Pick<Today, 'settings' | 'dayTargets' | 'latest'>,
+  facts: Pick<Today, 'settings' | 'dayTargets' | 'latest' | 'addedLast'>,
 ): LogicalDate {
+  // The record added last may have been backdated to before yesterday's last.
+  const lived = [facts.latest, facts.addedLast].flatMap(record =>
+    record && !isClockBehind([record], now) ? record.logicalDate : [],
+  );
   return logicalDateAt(now, facts.settings.dayChangeMinute, {
     begun: facts.dayTargets.map(target => target.logicalDate),
-    lastLived: facts.latest?.logicalDate,
+    lastLived: lived.sort().pop(),
   });
 }
 

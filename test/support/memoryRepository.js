@@ -84,7 +84,10 @@ function operationsOn(tables) {
     },
     previousTarget: (dailyTarget, date) =>
       targets().findLast(
-        row => row.logicalDate < date && row.dailyTarget !== dailyTarget,
+        row =>
+          row.logicalDate < date &&
+          row.dailyTarget !== dailyTarget &&
+          !row.baselineDay,
       )?.dailyTarget ?? null,
 
     startBaseline: startDate =>

@@ -40,7 +40,7 @@ export function dayTargetCalls(driver: SqlDriver): DayTargetCalls {
     async previousTarget(dailyTarget, date) {
       const {rows} = await driver.execute<{dailyTarget: number}>(
         `SELECT dailyTarget FROM DayTarget
-         WHERE dailyTarget <> ? AND logicalDate < ?
+         WHERE dailyTarget <> ? AND logicalDate < ? AND baselineDay = 0
          ORDER BY logicalDate DESC LIMIT 1`,
         [dailyTarget, date],
       );

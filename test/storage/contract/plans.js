@@ -84,6 +84,12 @@ export function plansContract(open) {
     },
   );
 
+  test('the previous target is never that of a baseline day', async () => {
+    const repository = await openWithTargets();
+    await repository.upsertDayTarget({...TARGETS[1], baselineDay: true});
+    expect(await repository.previousTarget(9, '2027-01-10')).toBe(20);
+  });
+
   test.each([
     {avgPerDay: 19, meanIntervalMin: 160 / 3, medianIntervalMin: 47.5},
     {avgPerDay: 2, meanIntervalMin: 0, medianIntervalMin: 0},
