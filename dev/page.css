@@ -7,6 +7,7 @@ body,
 
 #root {
   display: flex;
+  overflow: clip;
 }
 
 /* Phones draw their scroll bars over the content, and so leave it the width. */

@@ -7,7 +7,9 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {PromptHost} from './components/prompts/PromptHost';
+import {TapShield} from './components/TapShield';
 import {ToastHost} from './components/ToastHost';
+import {LastTapProvider} from './contexts/LastTapContext';
 import {PromptProvider} from './contexts/PromptContext';
 import {ServicesProvider} from './contexts/ServicesContext';
 import {ToastProvider} from './contexts/ToastContext';
@@ -26,11 +28,14 @@ export function App({services}: {services: Services}): ReactElement {
           <Provider store={store}>
             <ToastProvider>
               <PromptProvider>
-                <ColorsProvider>
-                  <Launch persistor={persistor} />
-                  <ToastHost />
-                  <PromptHost />
-                </ColorsProvider>
+                <LastTapProvider>
+                  <ColorsProvider>
+                    <Launch persistor={persistor} />
+                    <ToastHost />
+                    <PromptHost />
+                    <TapShield />
+                  </ColorsProvider>
+                </LastTapProvider>
               </PromptProvider>
             </ToastProvider>
           </Provider>

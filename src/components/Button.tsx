@@ -13,6 +13,7 @@ interface Props {
   kind?: 'main' | 'filled' | 'tinted' | 'plain';
   icon?: IconName;
   destructive?: boolean;
+  repeatable?: boolean;
   testID?: string;
 }
 

@@ -1,13 +1,12 @@
-import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Icon} from './Icon';
+import {useAnnouncement} from './useAnnouncement';
 import {Words} from './Words';
 
 /** Why an input was refused. It stands beside that input. */
 export function Problem({message}: {message: string}): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View role="alert" style={styles.problem}>

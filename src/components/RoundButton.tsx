@@ -11,6 +11,7 @@ interface Props {
   onPress: () => void;
   ground?: 'card' | 'tint';
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 export function RoundButton({

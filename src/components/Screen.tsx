@@ -10,9 +10,9 @@ import {
   type ReactNode,
 } from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useToast} from '../contexts/ToastContext';
 import {metrics} from '../theme/tokens';
+import {useScreenSize} from '../theme/useScreenSize';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 
 interface Props extends Partial<ScreenHeaderProps> {
@@ -20,6 +20,8 @@ interface Props extends Partial<ScreenHeaderProps> {
   footer?: ReactNode;
   /** Names what is shown. When it changes, the content starts from its top. */
   page?: string | number;
+  /** Keeps the end of the content in view as it grows, for an error there. */
+  showEnd?: boolean;
 }
 
 /** The frame of every screen: safe areas, a header, scrolling and a footer. */
@@ -29,13 +31,14 @@ export function Screen({
   accessory,
   footer,
   page,
+  showEnd = false,
   children,
 }: PropsWithChildren<Props>): ReactElement {
-  const insets = useSafeAreaInsets();
+  const {margins} = useScreenSize();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const padding = {
-    paddingTop: Math.max(insets.top, 12),
-    paddingBottom: hasTabBar ? 0 : Math.max(insets.bottom, 12),
+    paddingTop: margins.top,
+    paddingBottom: hasTabBar ? 0 : margins.bottom,
   };
 
   const {setFloor} = useToast();
@@ -65,6 +68,9 @@ export function Screen({
         style={styles.fill}
         contentContainerStyle={styles.content}
         alwaysBounceVertical={false}
+        onContentSizeChange={() =>
+          showEnd && scroller.current?.scrollToEnd({animated: false})
+        }
         onLayout={({nativeEvent: {layout}}) =>
           setContentEnd(layout.y + layout.height)
         }>

@@ -2,7 +2,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../components/Icon';
-import {Tappable} from '../components/Tappable';
+import {TabButton} from '../components/TabButton';
 import {Words} from '../components/Words';
 import type {TabRoutes} from '../screens/routes';
 import {metrics, softShadow} from '../theme/tokens';
@@ -16,17 +16,13 @@ const ICONS: Record<keyof TabRoutes, {chosen: IconName; idle: IconName}> = {
   Settings: {chosen: 'settings', idle: 'settings-outline'},
 };
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+export function TabBar({state, navigation}: BottomTabBarProps): ReactElement {
   const colors = useColors();
-  const {isNarrow} = useScreenSize();
+  const {isNarrow, margins} = useScreenSize();
   const bar = {
     backgroundColor: colors.tabBar,
     marginHorizontal: isNarrow ? 4 : 10,
-    marginBottom: Math.max(insets.bottom, 12),
+    marginBottom: margins.bottom,
   };
   const disc = {backgroundColor: colors.card};
 
@@ -36,11 +32,10 @@ export function TabBar({
         const isChosen = index === state.index;
         const {chosen, idle} = ICONS[name as keyof TabRoutes];
         return (
-          <Tappable
+          <TabButton
             key={key}
-            role="tab"
             label={name}
-            aria-selected={isChosen}
+            isChosen={isChosen}
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, !isNarrow && styles.equal]}>
             <View collapsable={false} style={[styles.disc, isChosen && disc]}>
@@ -57,7 +52,7 @@ export function TabBar({
               style={isNarrow && styles.tight}>
               {name}
             </Words>
-          </Tappable>
+          </TabButton>
         );
       })}
     </View>

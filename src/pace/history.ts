@@ -37,11 +37,13 @@ export interface MonthSummary extends MonthTally {
   days: HistoryDay[];
   daysWithin: number;
   daysOver: number;
+  daysEmpty: number;
 }
 
 export interface YearSummary {
   months: MonthTally[];
   tally: Tally;
+  daysEmpty: number;
 }
 
 export function tallyOf(days: DayCount[]): Tally {
@@ -89,6 +91,7 @@ export function summariseMonth(
     tally: tallyOf(days.filter(day => day.kind !== 'uncounted')),
     daysWithin: days.filter(day => day.kind === 'within').length,
     daysOver: days.filter(day => day.kind === 'over').length,
+    daysEmpty: days.filter(day => day.kind === 'empty').length,
   };
 }
 
@@ -107,5 +110,6 @@ export function summariseYear(
       tally: tallyOf(counted.filter(day => monthOf(day.date) === month)),
     })),
     tally: tallyOf(counted),
+    daysEmpty: counted.filter(day => day.count === 0).length,
   };
 }

@@ -82,3 +82,8 @@ export function windowOnDay(plan: Plan): {opens: number; closes: number} {
   const opens = plan.dayChangeMinute + wait;
   return {opens, closes: opens + windowMinutes(plan)};
 }
+
+/** With a day change after their start, the hours open on the next calendar date. */
+export function opensOnNextDate(plan: Plan): boolean {
+  return windowOnDay(plan).opens >= DAY_MINUTES;
+}

@@ -29,6 +29,17 @@ export function minutesBetween(from: Instant, to: Instant): number {
   return (dropSeconds(to) - dropSeconds(from)) / MINUTE_MS;
 }
 
+export function toWallMinute(time: {hour: number; minute: number}): WallMinute {
+  return time.hour * HOUR_MINUTES + time.minute;
+}
+
+export function fromWallMinute(time: WallMinute): {
+  hour: number;
+  minute: number;
+} {
+  return {hour: Math.floor(time / HOUR_MINUTES), minute: time % HOUR_MINUTES};
+}
+
 export function wrapToDay(minutes: number): WallMinute {
   return ((minutes % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
 }
@@ -83,8 +94,9 @@ export function asLived(timestamp: Timestamp): {
   minute: WallMinute;
 } {
   const hour = Number(timestamp.slice(11, 13));
+  const minute = Number(timestamp.slice(14, 16));
   return {
     date: timestamp.slice(0, 10) as LogicalDate,
-    minute: hour * HOUR_MINUTES + Number(timestamp.slice(14, 16)),
+    minute: toWallMinute({hour, minute}),
   };
 }

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {Button} from '../components/Button';
 import {Notice, type NoticeProps} from '../components/Notice';
+import {useAnnouncement} from '../components/useAnnouncement';
 import {Words} from '../components/Words';
 import type {OpenFailure} from '../storage/errors';
 import {useAppDispatch} from '../store/hooks';
@@ -34,6 +35,7 @@ const NOTICES: Record<OpenFailure, NoticeProps> = {
 export function StorageTrouble({reason}: {reason: OpenFailure}): ReactElement {
   const dispatch = useAppDispatch();
   const [progress, setProgress] = useState('');
+  useAnnouncement(progress);
 
   const retry = async (): Promise<void> => {
     setProgress('Trying…');
@@ -46,7 +48,7 @@ export function StorageTrouble({reason}: {reason: OpenFailure}): ReactElement {
       <ScrollView contentContainerStyle={styles.content}>
         <Notice {...NOTICES[reason]}>
           <Button label="Retry" onPress={retry} />
-          <Words aria-live="polite" centered size={14} color="muted">
+          <Words role="status" centered size={14} color="muted">
             {progress || ' '}
           </Words>
         </Notice>

@@ -9,6 +9,7 @@ import {
   type Refusal,
   type Saved,
 } from '../store/recordThunks';
+import {DAY_OVER} from '../text/records';
 import {formatInstant} from '../text/times';
 
 interface RecordPrompts {
@@ -33,7 +34,7 @@ export function useRecordPrompts(): RecordPrompts {
   const wordRefusal = (refusal: Refusal): string =>
     refusal.kind === 'outOfRange'
       ? `Pick a time between ${formatInstant(refusal.earliest, format)} and now.`
-      : 'That day has ended, so its records stay as they are.';
+      : DAY_OVER;
 
   const askAgain = (): Promise<boolean> =>
     prompts.confirm('Record again?', {

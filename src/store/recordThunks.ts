@@ -14,7 +14,7 @@ import type {SmokeRecord} from '../pace/types';
 import type {RepositoryCalls} from '../storage/Repository';
 import {commitToToday} from './commit';
 import type {Thunk} from './createStore';
-import {selectPacedDay} from './selectors';
+import {selectEntries, selectPacedDay} from './selectors';
 import {syncDayTarget, syncYesterday} from './syncDayTarget';
 import {needsClockWarning, pacedDayOf, type Today} from './today';
 
@@ -113,6 +113,12 @@ export function moveRecord(
     const record = {...moved, ...change};
     return {kind: 'saved', record, endedClockWarning: false};
   });
+}
+
+/** For Edit record, whose question may have been left open past the day change. */
+export function isToday(id: number): Thunk<boolean> {
+  return (_, getState) =>
+    selectEntries(getState()).some(entry => entry.id === id);
 }
 
 /** Serves Undo too, which just after the day change reaches into yesterday. */

@@ -12,7 +12,7 @@ import {
   wallMinuteOf,
   type Instant,
 } from '../pace/time';
-import type {Plan, Settings} from '../pace/types';
+import type {Pace, Plan, Settings} from '../pace/types';
 import type {TimeFormat} from '../text/times';
 import type {AppState} from './createStore';
 import type {JournalState} from './journalSlice';
@@ -51,6 +51,9 @@ export const selectStage = (state: AppState): 'ageGate' | 'setup' | 'inUse' => {
 export const selectSetupValues = (state: AppState): Plan =>
   state.flags.setupDraft ?? selectSavedSettings(state) ?? DEFAULT_PLAN;
 
+export const selectCount = (state: AppState): number =>
+  state.journal.today?.records.length ?? 0;
+
 // The rest serve the screens that exist only once Setup has been saved.
 
 const selectToday = (state: AppState): Today => afterSetup(state.journal.today);
@@ -60,9 +63,6 @@ export const selectSettings = (state: AppState): Settings =>
 
 export const selectDate = (state: AppState): LogicalDate =>
   selectToday(state).date;
-
-export const selectCount = (state: AppState): number =>
-  selectToday(state).records.length;
 
 export const selectHasEverRecorded = (state: AppState): boolean =>
   selectToday(state).addedLast !== null;
@@ -108,12 +108,18 @@ export const selectMinutesSinceLast = createSelector(
     latest && Math.max(0, minutesBetween(toInstant(latest.smokedAt), now)),
 );
 
+/** What today's gaps are judged against. Null while Baseline Mode is on. */
+export const selectPace = (state: AppState): Pace | null => {
+  const today = selectToday(state);
+  return today.settings.baselineActive
+    ? null
+    : (ownDayTarget(today) ?? today.settings);
+};
+
 export const selectEntries = createSelector(
-  [selectToday, selectUtcOffset],
-  (today): DayEntry[] =>
-    entriesOf(
-      today.records,
-      today.settings.baselineActive ? null : (ownDayTarget(today) ?? null),
-      record => wallMinuteOf(toInstant(record.smokedAt)),
+  [selectToday, selectPace, selectUtcOffset],
+  (today, pace): DayEntry[] =>
+    entriesOf(today.records, pace, record =>
+      wallMinuteOf(toInstant(record.smokedAt)),
     ),
 );

@@ -18,7 +18,7 @@ export function wordSuggestion(
     };
   }
   return {
-    title: `Your Daily Target is ${dailyTarget} now`,
+    title: `Your current Daily Target is ${dailyTarget}`,
     detail:
       suggestion === dailyTarget
         ? 'This Baseline matches it. Stay within it, then lower it a little at a time.'

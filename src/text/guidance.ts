@@ -23,7 +23,7 @@ export function formatCountdown(minutesLeft: number): string {
  * The Pace Badge and the line under it. "Room" is what someone who has smoked
  * too many sees, so the line says what to do and never reads as permission.
  */
-export function wordPaceBadge(badge: PaceBadge, format: TimeFormat): Advice {
+function wordPaceBadge(badge: PaceBadge, format: TimeFormat): Advice {
   switch (badge.kind) {
     case 'onPace':
       return {badge: 'On pace', line: 'Keep to your Base Interval.'};
@@ -58,6 +58,6 @@ export function wordAdvice(guidance: Guidance, format: TimeFormat): Advice {
     line:
       guidance.minutesLeft > 0
         ? 'Your smoking hours have not started yet.'
-        : "No hurry. Pacing starts with today's first record.",
+        : 'No hurry. If you smoke today, record it, and pacing starts from there.',
   };
 }

@@ -1,6 +1,8 @@
 import type {Pace} from '../pace/types';
 import {formatBaseInterval, formatInterval} from './durations';
 
+export const DAY_OVER = 'That day has ended, so its records stay as they are.';
+
 /** How a record stands to the one before it. */
 export function wordInterval(interval: number | null): string {
   if (interval === null) {

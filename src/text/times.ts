@@ -2,6 +2,7 @@ import {twoDigits} from '../pace/numbers';
 import {isAllDay} from '../pace/plan';
 import {
   HOUR_MINUTES,
+  fromWallMinute,
   wallMinuteOf,
   type Instant,
   type WallMinute,
@@ -10,9 +11,9 @@ import type {SmokingHours} from '../pace/types';
 
 export type TimeFormat = '24h' | '12h';
 
-export function formatTime(minute: WallMinute, format: TimeFormat): string {
-  const hour = Math.floor(minute / HOUR_MINUTES);
-  const minutes = twoDigits(minute % HOUR_MINUTES);
+export function formatTime(time: WallMinute, format: TimeFormat): string {
+  const {hour, minute} = fromWallMinute(time);
+  const minutes = twoDigits(minute);
   return format === '24h'
     ? `${twoDigits(hour)}:${minutes}`
     : `${hour % 12 || 12}:${minutes} ${hour < 12 ? 'AM' : 'PM'}`;

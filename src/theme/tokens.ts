@@ -18,7 +18,7 @@ const light = {
   destructive: '#B22222',
 
   tabBar: '#A1C6D0',
-  switchTrack: '#B8E0E7',
+  segmentTrack: '#B8E0E7',
   toggleOff: '#76879A',
   toast: '#14213A',
   onToast: '#FFFFFF',
@@ -64,7 +64,7 @@ const dark: Colors = {
   destructive: '#FF9C9C',
 
   tabBar: '#1F405A',
-  switchTrack: '#1F405A',
+  segmentTrack: '#1F405A',
   toast: '#F0F6FC',
   onToast: '#14213A',
   toastAction: '#133E87',

@@ -84,7 +84,7 @@ test('check 8: Baseline result', async ({lull}) => {
   await lull.tap('Baseline');
   await lull.tap('Stop Baseline');
   await expect(lull.text('19.0')).toBeVisible();
-  await expect(lull.text('Your Daily Target is 16 now')).toBeVisible();
+  await expect(lull.text('Your current Daily Target is 16')).toBeVisible();
   await lull.tap('Use 19 as Daily Target');
   await expect(lull.id('setup-target')).toHaveText('19');
   await lull.tap('Save');

@@ -46,3 +46,17 @@ test('earlier results stay, and a start by mistake leaves no mark', async ({
   await expect(lull.text(/^16\.0$/)).toBeVisible();
   await expect(lull.button('a day')).toHaveCount(1);
 });
+
+test('weeks away with Baseline Mode left on take one line, and History owns up to them', async ({
+  lull,
+}) => {
+  await lull.open('12:00', baseline('2026-11-26', [5, 9]));
+  await lull.tap('Baseline');
+  await expect(lull.text('Nothing recorded for 40 days')).toBeVisible();
+  await lull.tap('Back');
+  await lull.recordAt('12:00');
+  await lull.tab('History');
+  await expect(
+    lull.text('Includes 6 days with nothing recorded'),
+  ).toBeVisible();
+});

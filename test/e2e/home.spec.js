@@ -94,3 +94,12 @@ test('fits a 390×844 phone without scrolling, with an offer too', async ({
   await lull.tap('Not now');
   await expect.poll(() => lull.hiddenByScrolling()).toBe(0);
 });
+
+test('a short phone shows Progress Pace without scrolling', async ({
+  lull,
+  page,
+}) => {
+  await page.setViewportSize({width: 375, height: 659});
+  await lull.openWith('09:10', ['09:00']);
+  await expect(lull.progress).toBeInViewport({ratio: 1});
+});

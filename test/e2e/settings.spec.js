@@ -64,3 +64,22 @@ test("About pacing works through the user's own numbers", async ({lull}) => {
   await expect(lull.text('840 min ÷ 7 = 120 min')).toBeVisible();
   await expect(lull.text('8 → 7 a day')).toBeVisible();
 });
+
+test('Setup says what a lower target or an evening day change does to today', async ({
+  lull,
+}) => {
+  await lull.tap('Daily Target');
+  await lull.fillSetup({target: 6, 'day-change': '23:30'});
+  await expect(lull.text('today would count as over')).toBeVisible();
+  await expect(lull.text('will count for the date before')).toBeVisible();
+});
+
+test('on a small phone, Setup brings its error into view', async ({
+  lull,
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await lull.tap('Smoking hours');
+  await lull.fillSetup({start: '03:00'});
+  await expect(lull.button('Use 01:00 instead')).toBeInViewport();
+});

@@ -47,3 +47,14 @@ test('Edit record closes when its day ends, and its open prompt changes nothing'
   await expect(lull.toast).toContainText('That day has ended');
   await expect(lull.rows).toHaveCount(0);
 });
+
+test('a delete that is confirmed after its day has ended is refused', async ({
+  lull,
+}) => {
+  await lull.tap('Delete record');
+  await lull.returnAt('2027-01-08 05:00');
+  await lull.confirm();
+  await expect(lull.toast).toContainText('That day has ended');
+  await lull.tab('History');
+  await expect(lull.button('7 January: 3 cigarettes')).toBeVisible();
+});

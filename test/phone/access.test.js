@@ -39,7 +39,7 @@ test('content clears the status bar and the home bar, by one inset each', async 
 
   await app.tap('Save');
   expectClear('Top', 'heading', /Jan/);
-  expectClear('Bottom', 'tab', 'Home');
+  expectClear('Bottom', app.tabRole, 'Home');
 
   await app.tap('Record at another time');
   expectClear('Top', 'heading', 'When did you smoke it?');

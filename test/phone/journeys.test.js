@@ -23,7 +23,9 @@ test('from the age gate, through every tab, to Delete all data', async () => {
   await app.answer('Continue');
   await app.answer('Delete everything');
   expect(app.labels('setup-target')).toEqual(['Daily Target, 16']);
-  expect(app.screen.queryAllByRole('tab')).toHaveLength(0);
+  expect(app.screen.queryAllByRole(app.tabRole, {name: 'Home'})).toHaveLength(
+    0,
+  );
 
   await app.tap('Save');
   await app.tab('History');

@@ -6,7 +6,7 @@ export interface PromptButtonOptions {
   confirmLabel?: string;
   cancelLabel?: string;
   destructive?: boolean;
-  /** Swaps the two, so that a double tap can't pass two confirmations. */
+  /** Makes turning back the main button. */
   cancelFirst?: boolean;
 }
 

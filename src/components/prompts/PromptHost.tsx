@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Modal, Platform} from 'react-native';
 import {useOpenPrompt} from '../../contexts/PromptContext';
+import {TapShield} from '../TapShield';
 import {PromptCard} from './PromptCard';
 
 /** The app's only Modal, so that no two can ever overlap. */
@@ -26,6 +27,7 @@ export function PromptHost(): ReactElement {
       onRequestClose={() => prompt?.cancel()}
       onDismiss={() => setPhase(now => (now === 'closing' ? 'closed' : now))}>
       {prompt && phase === 'open' && <PromptCard key={prompt.id} {...prompt} />}
+      <TapShield />
     </Modal>
   );
 }

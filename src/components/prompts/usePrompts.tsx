@@ -1,6 +1,6 @@
 import {useAsk} from '../../contexts/PromptContext';
 import {sequence, twoDigits} from '../../pace/numbers';
-import {HOUR_MINUTES, type WallMinute} from '../../pace/time';
+import {fromWallMinute, toWallMinute, type WallMinute} from '../../pace/time';
 import {formatHour, type TimeFormat} from '../../text/times';
 import {Words} from '../Words';
 import {PromptButtons, type PromptButtonOptions} from './PromptButtons';
@@ -27,10 +27,6 @@ interface Prompts {
     options: WheelFormOptions<Name>,
   ): Promise<Record<Name, number> | null>;
   pickTime(title: string, options: TimeOptions): Promise<WallMinute | null>;
-}
-
-function toWallMinute(time: {hour: number; minute: number}): WallMinute {
-  return time.hour * HOUR_MINUTES + time.minute;
 }
 
 export function usePrompts(): Prompts {
@@ -73,10 +69,7 @@ export function usePrompts(): Prompts {
           word: twoDigits,
         },
       },
-      initial: {
-        hour: Math.floor(initial / HOUR_MINUTES),
-        minute: initial % HOUR_MINUTES,
-      },
+      initial: fromWallMinute(initial),
       refuse: time => refuse?.(toWallMinute(time)),
     });
     return picked && toWallMinute(picked);

@@ -29,16 +29,16 @@ export interface Topic {
 
 export function topicsFor(day: PacedDay, format: TimeFormat): Topic[] {
   return [
-    baseInterval(day.plan, format),
-    nextTime(day, format),
+    baseIntervalTopic(day.plan, format),
+    nextTimeTopic(day, format),
     ...SIGNS,
-    yourDay(day.plan, format),
-    steppingDown(day.plan),
+    yourDayTopic(day.plan, format),
+    steppingDownTopic(day.plan),
     ...BACKGROUND,
   ];
 }
 
-function baseInterval(plan: Plan, format: TimeFormat): Topic {
+function baseIntervalTopic(plan: Plan, format: TimeFormat): Topic {
   return {
     icon: 'repeat-outline',
     title: 'Base Interval',
@@ -49,7 +49,7 @@ function baseInterval(plan: Plan, format: TimeFormat): Topic {
   };
 }
 
-function nextTime(day: PacedDay, format: TimeFormat): Topic {
+function nextTimeTopic(day: PacedDay, format: TimeFormat): Topic {
   const topic: Topic = {
     icon: 'timer-outline',
     title: 'Target Interval and Next Time',
@@ -131,7 +131,7 @@ const SIGNS: Topic[] = [
   },
 ];
 
-function yourDay(plan: Plan, format: TimeFormat): Topic {
+function yourDayTopic(plan: Plan, format: TimeFormat): Topic {
   return {
     icon: 'moon-outline',
     title: 'When a day ends',
@@ -142,7 +142,7 @@ function yourDay(plan: Plan, format: TimeFormat): Topic {
   };
 }
 
-function steppingDown(plan: Plan): Topic {
+function steppingDownTopic(plan: Plan): Topic {
   const lower = stepDownFrom(plan.dailyTarget);
   return {
     icon: 'trending-down-outline',

@@ -12,6 +12,22 @@ import {useScreenSize} from '../../theme/useScreenSize';
 
 const BAR: MeterColors = ['barWithin', 'barWithin'];
 
+type Run = BaselineDay & {length: number};
+
+/** Empty days in a row share one line, so that weeks away don't bury the rest. */
+function foldEmptyDays(days: BaselineDay[]): Run[] {
+  const runs: Run[] = [];
+  for (const day of days) {
+    const last = runs[runs.length - 1];
+    if (day.kind === 'empty' && last?.kind === 'empty') {
+      last.length += 1;
+    } else {
+      runs.push({...day, length: 1});
+    }
+  }
+  return runs;
+}
+
 export function BaselineDays({
   report: {days, span, isRunning},
 }: {
@@ -20,9 +36,11 @@ export function BaselineDays({
   const {textScale} = useScreenSize();
   const most = Math.max(...days.map(day => day.count));
 
-  const noteFor = ({kind, date}: BaselineDay): string => {
+  const noteFor = ({kind, date, length}: Run): string => {
     if (kind === 'empty') {
-      return 'Nothing recorded';
+      return length > 1
+        ? `Nothing recorded for ${length} days`
+        : 'Nothing recorded';
     }
     return isRunning && date !== span.from
       ? 'Today, counts once it ends'
@@ -31,7 +49,7 @@ export function BaselineDays({
 
   return (
     <RowGroup title={isRunning ? 'Days so far' : formatDateRange(span)}>
-      {days.map(day => (
+      {foldEmptyDays(days).map(day => (
         <Spread accessible key={day.date} style={styles.row}>
           <Words style={{minWidth: 92 * textScale}}>
             {formatDate(day.date, 'short')}

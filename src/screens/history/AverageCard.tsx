@@ -5,13 +5,14 @@ import {Card} from '../../components/Card';
 import {Spread} from '../../components/Spread';
 import {Words} from '../../components/Words';
 import type {Tally} from '../../pace/history';
-import {formatAverage, formatCount} from '../../text/figures';
+import {counted, formatAverage, formatCount} from '../../text/figures';
 
 /** The card around a period's chart, headed by its Daily Average. */
 export function AverageCard({
   tally,
+  daysEmpty,
   children,
-}: PropsWithChildren<{tally: Tally}>): ReactElement {
+}: PropsWithChildren<{tally: Tally; daysEmpty: number}>): ReactElement {
   return (
     <Card style={styles.card}>
       <Spread>
@@ -25,6 +26,11 @@ export function AverageCard({
           {formatCount(tally.total)} in total
         </Words>
       </Spread>
+      {daysEmpty > 0 && (
+        <Words size={12} color="muted">
+          Includes {counted(daysEmpty, 'day')} with nothing recorded
+        </Words>
+      )}
       {children}
     </Card>
   );

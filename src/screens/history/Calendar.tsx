@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
-import {Legend} from '../../components/Legend';
+import {Legend, type LegendKey} from '../../components/Legend';
 import {Words} from '../../components/Words';
 import {weekdayOf, type LogicalDate} from '../../pace/calendar';
 import type {HistoryDay} from '../../pace/history';
 import {sequence} from '../../pace/numbers';
 import {useScreenSize} from '../../theme/useScreenSize';
-import {CalendarCell, DAY_MARKS} from './CalendarCell';
+import {CalendarCell, DAY_SYMBOLS} from './CalendarCell';
 
 interface Props {
   days: HistoryDay[];
@@ -16,11 +16,20 @@ interface Props {
 }
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const AT_TARGET: LegendKey = {
+  icon: 'square',
+  color: 'cellAtTarget',
+  label: 'at target',
+};
 
 export function Calendar({days, today, onOpenDay}: Props): ReactElement {
   const {isNarrow} = useScreenSize();
   const blanks = days[0] ? weekdayOf(days[0].date) - 1 : 0;
   const weeks = sequence(0, Math.floor((blanks + days.length - 1) / 7));
+
+  const symbols = Object.entries(DAY_SYMBOLS).map(
+    ([kind, symbol]) => days.some(day => day.kind === kind) && symbol,
+  );
 
   return (
     <Card style={styles.card}>
@@ -59,9 +68,10 @@ export function Calendar({days, today, onOpenDay}: Props): ReactElement {
       ))}
       <View style={styles.legend}>
         <Legend
-          keys={Object.entries(DAY_MARKS).map(
-            ([kind, mark]) => days.some(day => day.kind === kind) && mark,
-          )}
+          keys={[
+            days.some(day => day.count === day.target) && AT_TARGET,
+            ...symbols,
+          ]}
         />
       </View>
     </Card>

@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** What tells the kinds of day apart, besides their colour. */
-export const DAY_MARKS: Partial<Record<DayKind, LegendKey>> = {
+export const DAY_SYMBOLS: Partial<Record<DayKind, LegendKey>> = {
   over: {icon: 'caret-up', color: 'text', label: 'over target'},
   baseline: {icon: 'pulse', color: 'text', label: 'baseline day'},
   empty: {icon: 'remove', color: 'text', label: 'nothing recorded'},
@@ -64,7 +64,7 @@ export function CalendarCell({
     );
   }
 
-  const mark = !isEmpty && DAY_MARKS[day.kind];
+  const mark = !isEmpty && DAY_SYMBOLS[day.kind];
   return (
     <Tappable label={describeDay(day)} onPress={onPress} style={cell}>
       <View style={styles.date}>

@@ -30,7 +30,7 @@ const BASELINE: LegendKey = {
 };
 
 export function DailyChart({summary, onOpenDay}: Props): ReactElement {
-  const {days, tally} = summary;
+  const {days, tally, daysEmpty} = summary;
   const has = (kind: DayKind): boolean => days.some(day => day.kind === kind);
 
   const bars = days.map((day, index): Bar => ({
@@ -45,7 +45,7 @@ export function DailyChart({summary, onOpenDay}: Props): ReactElement {
   }));
 
   return (
-    <AverageCard tally={tally}>
+    <AverageCard tally={tally} daysEmpty={daysEmpty}>
       <BarPlot
         label="Chart of daily counts. The calendar below lists them."
         bars={bars}

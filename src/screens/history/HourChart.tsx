@@ -38,7 +38,7 @@ export function HourChart({pattern}: {pattern: HourPattern}): ReactElement {
         keys={[
           {
             icon: 'square',
-            color: 'track',
+            color: 'band',
             label: `Smoking hours: ${smokingHours}`,
           },
         ]}

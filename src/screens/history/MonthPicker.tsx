@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {usePrompts} from '../../components/prompts/usePrompts';
 import {
+  earlier,
   monthIn,
   monthNumber,
   monthOf,
@@ -23,6 +24,7 @@ interface Props {
 export function MonthPicker({month, range, onChange}: Props): ReactElement {
   const prompts = usePrompts();
   const year = yearOf(month);
+  const latest = monthOf(range.to);
 
   const jump = async (): Promise<void> => {
     const picked = await prompts.pick('Choose a month', {
@@ -38,7 +40,7 @@ export function MonthPicker({month, range, onChange}: Props): ReactElement {
       },
     });
     if (picked) {
-      onChange(monthIn(picked.year, picked.month));
+      onChange(earlier(monthIn(picked.year, picked.month), latest));
     }
   };
 
@@ -46,7 +48,7 @@ export function MonthPicker({month, range, onChange}: Props): ReactElement {
     <PeriodBar
       unit="month"
       title={formatMonth(month, 'withYear')}
-      isLatest={month >= monthOf(range.to)}
+      isLatest={month >= latest}
       onStep={step => onChange(shiftMonth(month, step))}
       onJump={jump}
     />

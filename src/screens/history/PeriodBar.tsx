@@ -24,11 +24,16 @@ export function PeriodBar({
   return (
     <View style={styles.bar}>
       <RoundButton
+        repeatable
         icon="chevron-back"
         label={`Previous ${unit}`}
         onPress={() => onStep(-1)}
       />
-      <View role="heading" aria-live="polite" style={styles.heading}>
+      <View
+        collapsable={false}
+        role="heading"
+        aria-live="polite"
+        style={styles.heading}>
         <Tappable
           label={title}
           accessibilityHint={`Choose a ${unit}`}
@@ -41,6 +46,7 @@ export function PeriodBar({
         </Tappable>
       </View>
       <RoundButton
+        repeatable
         icon="chevron-forward"
         label={`Next ${unit}`}
         disabled={isLatest}

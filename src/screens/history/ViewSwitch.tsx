@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Tappable} from '../../components/Tappable';
+import {TabButton} from '../../components/TabButton';
 import {Words} from '../../components/Words';
 import {metrics} from '../../theme/tokens';
 import {useColors} from '../../theme/useColors';
@@ -20,21 +20,23 @@ export function ViewSwitch({view, onChange}: Props): ReactElement {
   return (
     <View
       role="tablist"
-      style={[styles.track, {backgroundColor: colors.switchTrack}]}>
+      style={[styles.track, {backgroundColor: colors.segmentTrack}]}>
       {VIEWS.map(each => (
-        <Tappable
+        <TabButton
           key={each}
-          role="tab"
           label={each}
-          aria-selected={each === view}
+          isChosen={each === view}
           onPress={() => onChange(each)}
           style={styles.half}>
-          <View style={[styles.face, each === view && chosen]}>
+          {/* If Android flattened this while it is clear, it would lose its corners. */}
+          <View
+            collapsable={false}
+            style={[styles.face, each === view && chosen]}>
             <Words weight="bold" color={each === view ? 'onAccent' : 'text'}>
               {each}
             </Words>
           </View>
-        </Tappable>
+        </TabButton>
       ))}
     </View>
   );

@@ -35,7 +35,7 @@ export function Yearly({year, onOpenMonth}: Props): ReactElement {
   }));
   return (
     <>
-      <AverageCard tally={summary.tally}>
+      <AverageCard tally={summary.tally} daysEmpty={summary.daysEmpty}>
         <BarPlot
           label="Chart of monthly averages. The table below lists them."
           bars={bars}

@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
   words: {alignItems: 'center', justifyContent: 'center', gap: 5},
   // As high as a badge and two lines, so that the ring stays put after a tap.
   below: {width: '100%', maxWidth: 310, minHeight: 70},
-  beside: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
+  // With flexShrink too, Yoga would ignore the basis and never wrap this.
+  beside: {flexGrow: 1, flexBasis: 120},
 });

@@ -3,11 +3,11 @@ import {Screen} from '../../components/Screen';
 import {useAppSelector} from '../../store/hooks';
 import {selectBaseline, selectDate} from '../../store/selectors';
 import {formatDate} from '../../text/dates';
-import {BaselineDay} from './BaselineDay';
 import {BaselinePill} from './BaselinePill';
 import {ClockWarning} from './ClockWarning';
 import {GuidedDay} from './GuidedDay';
 import {RecordButtons} from './RecordButtons';
+import {UnguidedDay} from './UnguidedDay';
 
 export function Home(): ReactElement {
   const date = useAppSelector(selectDate);
@@ -18,7 +18,7 @@ export function Home(): ReactElement {
       accessory={<BaselinePill isOn={baseline !== null} />}
       footer={<RecordButtons />}>
       <ClockWarning />
-      {baseline ? <BaselineDay {...baseline} /> : <GuidedDay />}
+      {baseline ? <UnguidedDay {...baseline} /> : <GuidedDay />}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {Card} from '../../components/Card';
 import {CardTitle} from '../../components/CardTitle';
-import {Chip} from '../../components/Chip';
+import {Chip, type ChipProps} from '../../components/Chip';
 import {PROGRESS_CHIPS} from '../../components/chips';
 import type {MeterColors} from '../../components/Meter';
 import {Spread} from '../../components/Spread';
@@ -22,6 +22,11 @@ export function ProgressPace(): ReactElement {
     selectProgress,
     shallowEqual,
   );
+  // On pace can still be just over the target, which earns no green tick.
+  const chip: ChipProps =
+    state === 'onPace' && targetPercent > 100
+      ? {label: PROGRESS_CHIPS.onPace.label, tone: 'tinted'}
+      : PROGRESS_CHIPS[state];
   const caption = PROGRESS_CAPTIONS[state];
   return (
     <Card testID="home-progress" style={styles.card}>
@@ -33,7 +38,7 @@ export function ProgressPace(): ReactElement {
               {caption}
             </Words>
           )}
-          <Chip {...PROGRESS_CHIPS[state]} />
+          <Chip {...chip} />
         </Spread>
       </Spread>
       <ProgressRow label="Day" percent={dayPercent} colors={DAY} />

@@ -6,7 +6,12 @@ export function RecordButtons(): ReactElement {
   const {recordNow, recordAtAnotherTime} = useRecording();
   return (
     <>
-      <Button icon="add" label="Record cigarette" onPress={recordNow} />
+      <Button
+        repeatable
+        icon="add"
+        label="Record cigarette"
+        onPress={recordNow}
+      />
       <Button
         kind="plain"
         label="Record at another time"

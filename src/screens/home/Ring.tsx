@@ -12,8 +12,7 @@ interface Props {
   compact?: boolean;
 }
 
-const USUAL_SIZE = 216;
-const COMPACT_SIZE = 148;
+const SIZES = {tall: 216, usual: 190, compact: 148};
 const MARGIN = 14;
 
 /** The ring grows around large text as far as it can, and then shrinks the text. */
@@ -24,8 +23,9 @@ export function Ring({
   children,
 }: PropsWithChildren<Props>): ReactElement {
   const [needed, setNeeded] = useState(0);
-  const least = compact ? COMPACT_SIZE : USUAL_SIZE;
-  const size = clamp(needed, least, useScreenSize().contentWidth);
+  const {contentWidth, isTall} = useScreenSize();
+  const full = isTall ? SIZES.tall : SIZES.usual;
+  const size = clamp(needed, compact ? SIZES.compact : full, contentWidth);
   const transform = [{scale: size / Math.max(size, needed)}];
 
   return (

@@ -2,7 +2,7 @@ import type {FormikErrors} from 'formik';
 import type {ComponentProps, ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/RowGroup';
-import {isAllDay, workingDayChange} from '../../pace/plan';
+import {isAllDay, opensOnNextDate, workingDayChange} from '../../pace/plan';
 import type {Plan} from '../../pace/types';
 import {useTimeFormat} from '../../store/hooks';
 import {formatTime} from '../../text/times';
@@ -55,6 +55,10 @@ export function HoursFields({plan, errors, onChange}: Props): ReactElement {
         title="Day change"
         detail="When the count starts again"
         question="Day change"
+        note={
+          opensOnNextDate(plan) &&
+          `Each day's hours will count for the date before, and changing to this can join two days into one. A day change at or before ${formatTime(plan.startMinute, format)} avoids that.`
+        }
         remedy={
           <Button
             kind="tinted"

@@ -4,7 +4,7 @@ import {Screen} from '../../components/Screen';
 import {Words} from '../../components/Words';
 import {draftChanged} from '../../store/flagsSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectSavedSettings} from '../../store/selectors';
+import {selectCount, selectSavedSettings} from '../../store/selectors';
 import type {StackProps} from '../routes';
 import {BaseIntervalPreview} from './BaseIntervalPreview';
 import {HoursFields} from './HoursFields';
@@ -17,6 +17,7 @@ export function Setup({
 }: StackProps<'FirstSetup' | 'Setup'>): ReactElement {
   const dispatch = useAppDispatch();
   const saved = useAppSelector(selectSavedSettings);
+  const count = useAppSelector(selectCount);
   const isFirst = route.name === 'FirstSetup';
 
   // After the first save, the navigator itself swaps this screen for the tabs.
@@ -38,6 +39,7 @@ export function Setup({
   return (
     <Screen
       title="Set your pace"
+      showEnd={Boolean(errors.endMinute ?? errors.dayChangeMinute)}
       onBack={isFirst ? undefined : navigation.goBack}
       footer={
         <>
@@ -55,6 +57,8 @@ export function Setup({
         {isFirst
           ? 'Start with what you smoke now. You can lower it later.'
           : 'A change applies from today. Past days keep theirs.'}
+        {count > plan.dailyTarget &&
+          ` With ${count} recorded, today would count as over.`}
       </Words>
       <TargetStepper
         value={plan.dailyTarget}

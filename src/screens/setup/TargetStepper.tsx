@@ -49,6 +49,7 @@ export function TargetStepper({
       <Caption centered>Daily Target</Caption>
       <View style={styles.stepper}>
         <RoundButton
+          repeatable
           icon="remove"
           ground="tint"
           label="One fewer"
@@ -65,6 +66,7 @@ export function TargetStepper({
           </Words>
         </Tappable>
         <RoundButton
+          repeatable
           icon="add"
           ground="tint"
           label="One more"

@@ -43,7 +43,7 @@ export function TimeField({
   return (
     <>
       <LinkRow {...row} value={formatTime(value, format)} onPress={pick} />
-      {note ? (
+      {note && error === undefined ? (
         <Words size={14} color="muted" style={styles.below}>
           {note}
         </Words>

@@ -4,7 +4,7 @@ import {RecordRow} from '../../components/RecordRow';
 import {Screen} from '../../components/Screen';
 import {Words} from '../../components/Words';
 import {useAppSelector, useTimeFormat} from '../../store/hooks';
-import {selectEntries, selectSettings} from '../../store/selectors';
+import {selectEntries, selectPace} from '../../store/selectors';
 import {wordDayTotal} from '../../text/records';
 import {useNavigate} from '../routes';
 import {YourDay} from './YourDay';
@@ -12,14 +12,13 @@ import {YourDay} from './YourDay';
 export function Today(): ReactElement {
   const navigate = useNavigate();
   const entries = useAppSelector(selectEntries);
-  const settings = useAppSelector(selectSettings);
+  const pace = useAppSelector(selectPace);
   const format = useTimeFormat();
   const edit = useCallback(
     (id: number) => navigate('EditRecord', {id}),
     [navigate],
   );
 
-  const pace = settings.baselineActive ? null : settings;
   return (
     <Screen
       title="Today"

@@ -22,7 +22,6 @@ export interface StripLayout {
 export const STRIP_INSET = 9;
 
 const LABEL_GAP = 8;
-const HOUR_LABELS_APART = 60;
 const CROWD = 24;
 const MAX_STACK = 24;
 
@@ -45,8 +44,12 @@ export function layOutStrip(
   const reach = Math.max(0, ...dots.map(dot => Math.abs(dot.y)));
 
   const labels: StripLayout['labels'] = [];
+  // A label at either end is moved in by half its width.
+  const step = Math.ceil(
+    (1.5 * labelWidth + LABEL_GAP) / (scale * HOUR_MINUTES),
+  );
   const ends = [frame.windowStart, frame.windowEnd];
-  for (const instant of [...ends, ...wholeHours(from, to, frame, scale)]) {
+  for (const instant of [...ends, ...wholeHours(from, to, frame, step)]) {
     const x = clamp(xOf(instant), labelWidth / 2, width - labelWidth / 2);
     if (
       labels.every(label => Math.abs(label.x - x) >= labelWidth + LABEL_GAP)
@@ -75,9 +78,8 @@ function wholeHours(
   from: Instant,
   to: Instant,
   {windowStart}: PacedDay['frame'],
-  scale: number,
+  step: number,
 ): Instant[] {
-  const step = Math.ceil(HOUR_LABELS_APART / (scale * HOUR_MINUTES));
   const offset = wallMinuteOf(windowStart) % HOUR_MINUTES;
   return sequence(-8, 8)
     .map(n => minutesAfter(windowStart, n * step * HOUR_MINUTES - offset))

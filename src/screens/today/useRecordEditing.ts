@@ -3,7 +3,8 @@ import {useSave} from '../../components/useSave';
 import {useToast} from '../../contexts/ToastContext';
 import type {DayEntry} from '../../pace/intervals';
 import {useAppDispatch, useTimeFormat} from '../../store/hooks';
-import {moveRecord, removeRecord} from '../../store/recordThunks';
+import {isToday, moveRecord, removeRecord} from '../../store/recordThunks';
+import {DAY_OVER} from '../../text/records';
 import {formatTime} from '../../text/times';
 import {useRecordPrompts} from '../useRecordPrompts';
 
@@ -39,7 +40,9 @@ export function useRecordEditing(): RecordEditing {
         confirmLabel: 'Delete',
         destructive: true,
       });
-      if (confirmed) {
+      if (confirmed && !dispatch(isToday(id))) {
+        toast.show(DAY_OVER);
+      } else if (confirmed) {
         await save(async () => {
           await dispatch(removeRecord(id));
           toast.show('Record deleted');

@@ -50,11 +50,17 @@ export class RunningApp {
 
   tap(name, role = 'button') {
     const control = this.screen.getByRole(role, {name});
-    return this.act(() => this.testing.fireEvent.press(control));
+    return this.act(() =>
+      this.testing.fireEvent.press(control, {nativeEvent: {}}),
+    );
+  }
+
+  get tabRole() {
+    return this.native.Platform.OS === 'ios' ? 'button' : 'tab';
   }
 
   tab(name) {
-    return this.tap(name, 'tab');
+    return this.tap(name, this.tabRole);
   }
 
   async setUp() {

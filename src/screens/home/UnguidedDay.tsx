@@ -13,7 +13,7 @@ import {Ring} from './Ring';
 import {RingFigure} from './RingFigure';
 import {SinceLastTile} from './SinceLastTile';
 
-export function BaselineDay({day, fullDays}: BaselineProgress): ReactElement {
+export function UnguidedDay({day, fullDays}: BaselineProgress): ReactElement {
   const count = useAppSelector(selectCount);
   const title = `Baseline day ${day}`;
   const ring = (
