@@ -1,6 +1,6 @@
 import type {ReleaseBundle} from './releaseBundle';
 
-const BYTECODE_LIMIT = 3_000_000;
+export const BYTECODE_LIMIT = 3_000_000;
 
 export function megabytes(bytes: number): string {
   return `${(bytes / 1_000_000).toFixed(2)} MB`;

@@ -1,5 +1,5 @@
 import {formatISO} from 'date-fns/formatISO';
-import {parseISO} from 'date-fns/parseISO';
+import {parseJSON} from 'date-fns/parseJSON';
 import type {LogicalDate} from './calendar';
 
 /** Milliseconds since 1970. */
@@ -63,7 +63,7 @@ export function passesOf(
   date: LogicalDate,
   minute: number,
 ): [Instant, ...Instant[]] {
-  const asUtc = minutesAfter(parseISO(`${date}T00:00Z`).getTime(), minute);
+  const asUtc = minutesAfter(parseJSON(`${date}T00:00:00Z`).getTime(), minute);
   const under = (offset: number): Instant => asUtc - offset * MINUTE_MS;
   const holds = (offset: number): boolean =>
     utcOffsetAt(under(offset)) === offset;
@@ -85,7 +85,8 @@ export function toTimestamp(instant: Instant): Timestamp {
 }
 
 export function toInstant(timestamp: Timestamp): Instant {
-  return parseISO(timestamp).getTime();
+  // This runs for every record, and parseJSON knows one shape where parseISO tries many.
+  return parseJSON(timestamp).getTime();
 }
 
 /** A timestamp's date and wall time where it was lived, whatever the zone now. */

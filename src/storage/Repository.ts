@@ -58,6 +58,10 @@ export interface RepositoryCalls {
   ): Promise<void>;
   /** In the order that they were started. */
   baselines(): Promise<BaselineSession[]>;
+  /** Those that are running, or were stopped on the date or later. */
+  baselinesSince(date: LogicalDate): Promise<BaselineSession[]>;
+  /** The first with figures that was started after the one with this id. */
+  nextBaselineResult(afterId: number): Promise<BaselineSession | null>;
 
   wipeAll(): Promise<void>;
 }

@@ -36,7 +36,7 @@ export function startBaseline(): Thunk<Promise<void>> {
 export function stopBaseline(): Thunk<Promise<number | null>> {
   return commitToToday(
     async (tx, today) => {
-      const running = (await tx.baselines()).find(
+      const running = (await tx.baselinesSince(today.date)).find(
         session => session.id === today.settings.activeBaselineId,
       );
       if (!running) {

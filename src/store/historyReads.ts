@@ -25,7 +25,7 @@ import {
   type HourPattern,
 } from '../pace/patterns';
 import {asLived} from '../pace/time';
-import type {BaselineSession, Pace} from '../pace/types';
+import type {Pace} from '../pace/types';
 import type {RepositoryCalls} from '../storage/Repository';
 import type {Thunk} from './createStore';
 import {query} from './query';
@@ -66,16 +66,17 @@ async function readTrackedRange(
 /** The full days of the first Baseline that had enough of them for a result. */
 async function readFirstBaseline(
   tx: RepositoryCalls,
-  sessions: BaselineSession[],
   today: LogicalDate,
+  afterId = 0,
 ): Promise<Tally> {
-  for (const session of sessions.filter(({avgPerDay}) => avgPerDay !== null)) {
-    const fullDays = await tx.countsByDay(innerDays(spanOf(session, today)));
-    if (hasEnoughDays(fullDays.length)) {
-      return tallyOf(fullDays);
-    }
+  const session = await tx.nextBaselineResult(afterId);
+  if (!session) {
+    return tallyOf([]);
   }
-  return tallyOf([]);
+  const fullDays = await tx.countsByDay(innerDays(spanOf(session, today)));
+  return hasEnoughDays(fullDays.length)
+    ? tallyOf(fullDays)
+    : readFirstBaseline(tx, today, session.id);
 }
 
 export function readMonth(month: Month): Thunk<Promise<MonthReport>> {
@@ -84,7 +85,7 @@ export function readMonth(month: Month): Thunk<Promise<MonthReport>> {
     const previous = shiftMonth(month, -1);
     const stored = await readStoredDays(tx, rangeOfMonths(previous, month));
     const byHour = await tx.countsByHour(rangeOfMonths(month, month));
-    const baseline = await readFirstBaseline(tx, stored.baselines, today);
+    const baseline = await readFirstBaseline(tx, today);
     const recorded = recordedTally(month, stored.counts, today);
     return {
       ...summariseMonth(month, stored, await readTrackedRange(tx, today)),

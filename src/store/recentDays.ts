@@ -25,7 +25,7 @@ export async function readStoredDays(
   return {
     counts: await tx.countsByDay(range),
     targets: await tx.dayTargetsInRange(range),
-    baselines: await tx.baselines(),
+    baselines: await tx.baselinesSince(range.from),
   };
 }
 

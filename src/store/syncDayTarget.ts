@@ -26,7 +26,7 @@ export async function syncYesterday(
   const date = shiftDate(today.date, -1);
   const [target] = await tx.dayTargetsInRange({from: date, to: date});
   if (target?.logicalDate === date && target.baselineDay) {
-    const wasOn = (await tx.baselines()).some(session =>
+    const wasOn = (await tx.baselinesSince(date)).some(session =>
       wasOnAtEndOf(date, session),
     );
     const records = await tx.recordsForLogicalDate(date);

@@ -1,3 +1,4 @@
+import {stopBaseline} from '../../src/store/baselineThunks';
 import {baseline, sampleData} from './support/histories';
 import {expect, test} from './support/test';
 
@@ -59,4 +60,17 @@ test('weeks away with Baseline Mode left on take one line, and History owns up t
   await expect(
     lull.text('Includes 6 days with nothing recorded'),
   ).toBeVisible();
+});
+
+test('a long list of earlier results opens on request', async ({lull}) => {
+  await lull.open('12:00', async past => {
+    for (const month of ['05', '06', '07', '08', '09', '10']) {
+      await baseline(`2026-${month}-01`, [1, 2, 1])(past);
+      await past.dispatch(stopBaseline());
+    }
+  });
+  await lull.tap('Baseline');
+  await expect(lull.button('a day')).toHaveCount(3);
+  await lull.tap('Show all 5');
+  await expect(lull.button('a day')).toHaveCount(5);
 });

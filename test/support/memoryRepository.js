@@ -101,6 +101,14 @@ function operationsOn(tables) {
     stopBaseline: (id, endDate, figures) =>
       update(tables.baselines, id, {endDate, ...figures}),
     baselines: () => tables.baselines,
+    baselinesSince: date =>
+      tables.baselines.filter(
+        ({endDate}) => endDate === null || endDate >= date,
+      ),
+    nextBaselineResult: afterId =>
+      tables.baselines.find(
+        ({id, avgPerDay}) => id > afterId && avgPerDay !== null,
+      ) ?? null,
 
     wipeAll() {
       Object.assign(tables, emptyTables());

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {LinkRow} from '../../components/LinkRow';
 import {RowGroup} from '../../components/RowGroup';
 import type {DatedSession} from '../../store/baselineReads';
@@ -11,18 +11,22 @@ interface Props {
   onOpen: (id: number) => void;
 }
 
+const LISTED_AT_FIRST = 3;
+
 export function OtherResults({
   results,
   shownId,
   onOpen,
 }: Props): ReactElement | null {
+  const [showsAll, setShowsAll] = useState(false);
   if (results.length === 0) {
     return null;
   }
   const areEarlier = results.every(({session}) => session.id < shownId);
+  const listed = showsAll ? results : results.slice(0, LISTED_AT_FIRST);
   return (
     <RowGroup title={areEarlier ? 'Earlier results' : 'Other Baselines'}>
-      {results.map(({session, span, isRunning}) => (
+      {listed.map(({session, span, isRunning}) => (
         <LinkRow
           key={session.id}
           icon="pulse"
@@ -35,6 +39,13 @@ export function OtherResults({
           onPress={() => onOpen(session.id)}
         />
       ))}
+      {listed.length < results.length && (
+        <LinkRow
+          icon="ellipsis-horizontal"
+          title={`Show all ${results.length}`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
     </RowGroup>
   );
 }

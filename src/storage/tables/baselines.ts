@@ -1,10 +1,29 @@
 import type {BaselineSession} from '../../pace/types';
 import type {RepositoryCalls} from '../Repository';
-import type {SqlDriver} from '../SqlDriver';
+import type {SqlDriver, SqlValue} from '../SqlDriver';
 
-export function baselineCalls(
-  driver: SqlDriver,
-): Pick<RepositoryCalls, 'startBaseline' | 'stopBaseline' | 'baselines'> {
+type BaselineCalls = Pick<
+  RepositoryCalls,
+  | 'startBaseline'
+  | 'stopBaseline'
+  | 'baselines'
+  | 'baselinesSince'
+  | 'nextBaselineResult'
+>;
+
+export function baselineCalls(driver: SqlDriver): BaselineCalls {
+  async function select(
+    choice: string,
+    params?: SqlValue[],
+  ): Promise<BaselineSession[]> {
+    const {rows} = await driver.execute<BaselineSession>(
+      `SELECT id, startDate, endDate, avgPerDay, meanIntervalMin,
+       medianIntervalMin FROM BaselineSession ${choice}`,
+      params,
+    );
+    return rows;
+  }
+
   return {
     async startBaseline(startDate) {
       const {insertId} = await driver.execute(
@@ -28,12 +47,17 @@ export function baselineCalls(
       );
     },
 
-    async baselines() {
-      const {rows} = await driver.execute<BaselineSession>(
-        `SELECT id, startDate, endDate, avgPerDay, meanIntervalMin,
-         medianIntervalMin FROM BaselineSession ORDER BY id`,
+    baselines: () => select('ORDER BY id'),
+
+    baselinesSince: date =>
+      select('WHERE endDate IS NULL OR endDate >= ? ORDER BY id', [date]),
+
+    async nextBaselineResult(afterId) {
+      const [next = null] = await select(
+        'WHERE id > ? AND avgPerDay IS NOT NULL ORDER BY id LIMIT 1',
+        [afterId],
       );
-      return rows;
+      return next;
     },
   };
 }

@@ -107,4 +107,27 @@ export function plansContract(open) {
       ]);
     },
   );
+
+  test('Baselines are found by their end, and results one after another', async () => {
+    const repository = await open();
+    const ids = [];
+    for (const [endDate, avgPerDay] of [
+      ['2027-01-02', null],
+      ['2027-01-09', 12],
+      ['2027-01-20', 9],
+    ]) {
+      ids.push(await repository.startBaseline('2027-01-01'));
+      await repository.stopBaseline(ids.at(-1), endDate, {
+        ...NO_FIGURES,
+        avgPerDay,
+      });
+    }
+    ids.push(await repository.startBaseline('2027-01-21'));
+
+    const since = await repository.baselinesSince('2027-01-09');
+    expect(since.map(({id}) => id)).toEqual(ids.slice(1));
+    expect((await repository.nextBaselineResult(0)).id).toBe(ids[1]);
+    expect((await repository.nextBaselineResult(ids[1])).id).toBe(ids[2]);
+    expect(await repository.nextBaselineResult(ids[2])).toBeNull();
+  });
 }
