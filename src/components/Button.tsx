@@ -42,7 +42,7 @@ export function Button({
         size={kind === 'main' ? 18 : 16}
         weight={kind === 'plain' ? 'semibold' : 'bold'}
         color={ink}
-        style={styles.label}>
+        wraps>
         {rest.label}
       </Words>
     </Tappable>
@@ -64,5 +64,4 @@ const styles = StyleSheet.create({
   filled: {minHeight: 50},
   tinted: {flexGrow: 1},
   plain: {paddingHorizontal: 6},
-  label: {flexShrink: 1},
 });

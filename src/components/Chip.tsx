@@ -25,7 +25,7 @@ export function Chip({label, tone, icon, testID}: ChipProps): ReactElement {
   return (
     <View testID={testID} style={[styles.chip, {backgroundColor}]}>
       {icon && <Icon name={icon} size={14} color={ink} />}
-      <Words centered size={14} weight="bold" color={ink} style={styles.label}>
+      <Words centered size={14} weight="bold" color={ink} wraps>
         {label}
       </Words>
     </View>
@@ -42,5 +42,4 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: metrics.pillRadius,
   },
-  label: {flexShrink: 1},
 });

@@ -14,7 +14,7 @@ export interface IconRowProps {
 }
 
 /** With less room than this, the value moves under the title. */
-const LEAST_TITLE_WIDTH = 92;
+const LEAST_TITLE_WIDTH = 120;
 
 export function IconRow({
   icon,
@@ -38,7 +38,7 @@ export function IconRow({
           )}
         </View>
         {value !== undefined && (
-          <Words weight="bold" style={styles.value}>
+          <Words weight="bold" wraps>
             {value}
           </Words>
         )}
@@ -58,5 +58,4 @@ const styles = StyleSheet.create({
   },
   middle: {flex: 1},
   words: {flexGrow: 1, flexShrink: 1},
-  value: {flexShrink: 1},
 });

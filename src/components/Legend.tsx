@@ -19,7 +19,7 @@ export function Legend({keys}: {keys: (LegendKey | false)[]}): ReactElement {
           key && (
             <View key={key.label} style={styles.key}>
               <Icon name={key.icon} size={11} color={key.color} />
-              <Words size={12} color="muted">
+              <Words wraps size={12} color="muted">
                 {key.label}
               </Words>
             </View>
@@ -31,5 +31,5 @@ export function Legend({keys}: {keys: (LegendKey | false)[]}): ReactElement {
 
 const styles = StyleSheet.create({
   legend: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 9},
-  key: {flexDirection: 'row', alignItems: 'center', gap: 3},
+  key: {flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1},
 });

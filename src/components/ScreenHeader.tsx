@@ -24,7 +24,7 @@ export function ScreenHeader({
         <RoundButton icon="chevron-back" label="Back" onPress={onBack} />
       )}
       <Spread style={styles.line}>
-        <Words role="heading" size={size} weight="bold" style={styles.title}>
+        <Words role="heading" size={size} weight="bold" wraps>
           {title}
         </Words>
         {accessory}
@@ -36,5 +36,4 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', gap: metrics.gap},
   line: {flex: 1, minHeight: metrics.touch, columnGap: 6},
-  title: {flexShrink: 1},
 });

@@ -15,6 +15,8 @@ interface Props extends TextProps {
   weight?: FontWeight;
   color?: ColorName;
   centered?: boolean;
+  /** In a row, breaks into lines where it would otherwise run out of it. */
+  wraps?: boolean;
 }
 
 /** All of the app's text, in its typeface, sizes and colours. */
@@ -23,6 +25,7 @@ export function Words({
   weight = 'regular',
   color = 'text',
   centered = false,
+  wraps = false,
   style,
   ...rest
 }: Props): ReactElement {
@@ -37,7 +40,13 @@ export function Words({
       maxFontSizeMultiplier={
         size === 52 ? metrics.tightFontScale : metrics.maxFontScale
       }
-      style={[styles.words, look, centered && styles.centered, style]}
+      style={[
+        styles.words,
+        look,
+        centered && styles.centered,
+        wraps && styles.wraps,
+        style,
+      ]}
       {...rest}
     />
   );
@@ -46,4 +55,5 @@ export function Words({
 const styles = StyleSheet.create({
   words: {fontVariant: ['tabular-nums']},
   centered: {textAlign: 'center'},
+  wraps: {flexShrink: 1},
 });

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     boxShadow: softShadow,
   },
   tab: {flexGrow: 1, alignItems: 'center', paddingVertical: 6},
-  equal: {flexBasis: 0},
+  equal: {minWidth: 72},
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import {scenes} from './support/scenes';
+import {brokenWords, controlsUnder44} from './support/layoutFaults';
+import {PHONES, scenes} from './support/scenes';
 import {expect, test} from './support/test';
 
 // Without easing, colours are final as soon as they show.
@@ -7,19 +8,8 @@ test.use({contextOptions: {reducedMotion: 'reduce'}});
 
 const TEXT_COLORS = {light: 'rgb(20, 33, 58)', dark: 'rgb(240, 246, 252)'};
 
-function controlsUnder44() {
-  return [
-    ...document.querySelectorAll('button, select, [role=tab], [role=switch]'),
-  ]
-    .filter(control => {
-      const {width, height} = control.getBoundingClientRect();
-      return width > 0 && Math.min(width, height) < 44;
-    })
-    .map(control => control.ariaLabel);
-}
-
 for (const {name, reach} of scenes) {
-  test(`${name} passes axe in both themes, with controls fit for a thumb`, async ({
+  test(`${name} passes axe in both themes, and fits thumbs and large text`, async ({
     lull,
     page,
   }) => {
@@ -44,6 +34,12 @@ for (const {name, reach} of scenes) {
     const barOrCell = /: (\d|nothing)/;
     const small = await page.evaluate(controlsUnder44);
     expect(small.filter(label => !barOrCell.test(label))).toEqual([]);
+
+    await lull.doubleTextSize();
+    for (const size of PHONES) {
+      await page.setViewportSize(size);
+      await expect.poll(() => page.evaluate(brokenWords)).toEqual([]);
+    }
   });
 }
 

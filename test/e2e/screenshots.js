@@ -1,10 +1,5 @@
-import {scenes} from './support/scenes';
+import {PHONES, scenes} from './support/scenes';
 import {test} from './support/test';
-
-const SIZES = [
-  {width: 390, height: 844},
-  {width: 320, height: 568},
-];
 
 /** Room for whatever eases or measures itself to finish. */
 const SETTLE_MS = 350;
@@ -28,13 +23,13 @@ for (const {name, reach} of scenes) {
     await reach(lull);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({colorScheme});
-      for (const size of SIZES) {
+      for (const size of PHONES) {
         await draw(`${size.width}-${colorScheme}`, size);
       }
     }
-    await drawWhole('390-whole', SIZES[0]);
+    await drawWhole('390-whole', PHONES[0]);
     await lull.doubleTextSize();
-    for (const size of SIZES) {
+    for (const size of PHONES) {
       await drawWhole(`${size.width}-large-text`, size);
     }
   });

@@ -40,7 +40,7 @@ export function Calendar({days, today, onOpenDay}: Props): ReactElement {
             centered
             size={12}
             color="muted"
-            style={styles.slot}>
+            style={styles.weekday}>
             {isNarrow ? name.slice(0, 2) : name}
           </Words>
         ))}
@@ -82,5 +82,6 @@ const styles = StyleSheet.create({
   card: {gap: 4, paddingHorizontal: 6, paddingBottom: 8},
   week: {flexDirection: 'row'},
   slot: {flex: 1},
+  weekday: {flex: 1, marginHorizontal: -3},
   legend: {paddingHorizontal: 8},
 });

@@ -39,7 +39,7 @@ export function PeriodBar({
           accessibilityHint={`Choose a ${unit}`}
           onPress={onJump}
           style={styles.jump}>
-          <Words centered size={18} weight="bold" style={styles.title}>
+          <Words centered size={18} weight="bold" wraps>
             {title}
           </Words>
           <Icon name="chevron-down" size={14} color="text" />
@@ -68,5 +68,4 @@ const styles = StyleSheet.create({
     columnGap: 5,
     minHeight: metrics.touch,
   },
-  title: {flexShrink: 1},
 });

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   sideBySide: {flexDirection: 'row', flexWrap: 'wrap'},
   words: {alignItems: 'center', justifyContent: 'center', gap: 5},
   // As high as a badge and two lines, so that the ring stays put after a tap.
-  below: {width: '100%', maxWidth: 310, minHeight: 70},
+  below: {width: '100%', maxWidth: 290, minHeight: 70},
   // With flexShrink too, Yoga would ignore the basis and never wrap this.
-  beside: {flexGrow: 1, flexBasis: 120},
+  beside: {flexGrow: 1, flexBasis: 112},
 });

@@ -61,7 +61,7 @@ export function EditRecord({
       />
       <Card>
         <Spread>
-          <Words>
+          <Words wraps>
             {entry.interval === null
               ? 'The first of the day'
               : `${formatInterval(entry.interval)} after the one before`}

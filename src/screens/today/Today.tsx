@@ -23,7 +23,7 @@ export function Today(): ReactElement {
     <Screen
       title="Today"
       accessory={
-        <Words size={14} color="muted">
+        <Words wraps size={14} color="muted">
           {wordDayTotal(entries.length, pace)}
         </Words>
       }>

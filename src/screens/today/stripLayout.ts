@@ -45,11 +45,9 @@ export function layOutStrip(
 
   const labels: StripLayout['labels'] = [];
   // A label at either end is moved in by half its width.
-  const step = Math.ceil(
-    (1.5 * labelWidth + LABEL_GAP) / (scale * HOUR_MINUTES),
-  );
+  const least = (1.5 * labelWidth + LABEL_GAP) / scale;
   const ends = [frame.windowStart, frame.windowEnd];
-  for (const instant of [...ends, ...wholeHours(from, to, frame, step)]) {
+  for (const instant of [...ends, ...wholeHours(from, to, frame, least)]) {
     const x = clamp(xOf(instant), labelWidth / 2, width - labelWidth / 2);
     if (
       labels.every(label => Math.abs(label.x - x) >= labelWidth + LABEL_GAP)
@@ -73,13 +71,16 @@ function stack(xs: number[], spacing: number): StripLayout['dots'] {
   return placed.map(({x, level}) => ({x, y: level * step}));
 }
 
-/** Whole hours at even steps from the start of the hours. */
+/** Whole hours that cut the smoking hours into halves, quarters or eighths. */
 function wholeHours(
   from: Instant,
   to: Instant,
-  {windowStart}: PacedDay['frame'],
-  step: number,
+  {windowStart, windowEnd}: PacedDay['frame'],
+  leastMinutes: number,
 ): Instant[] {
+  const length = Math.max(1, minutesBetween(windowStart, windowEnd));
+  const parts = 2 ** Math.floor(Math.log2(length / leastMinutes));
+  const step = Math.ceil(length / parts / HOUR_MINUTES);
   const offset = wallMinuteOf(windowStart) % HOUR_MINUTES;
   return sequence(-8, 8)
     .map(n => minutesAfter(windowStart, n * step * HOUR_MINUTES - offset))

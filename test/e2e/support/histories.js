@@ -26,3 +26,11 @@ export const hardWeek = async past => {
   await days('2026-12-30', [12], 12)(past);
   await days('2026-12-31', [12, 13, 10, 11, 14, 0, 12], 10)(past);
 };
+
+/** Damage that only Monthly meets: an old Baseline whose start is no date. */
+export const unreadableMonth = async past => {
+  await days('2027-01-07', [1])(past);
+  past.database.run(
+    `INSERT INTO BaselineSession VALUES (1, '?', '2026-01-01', 9, 9, 9)`,
+  );
+};

@@ -1,6 +1,17 @@
 import {seededRandom} from '../../../dev/seededRandom';
 import {at} from '../../support/times';
-import {baseline, days, hardWeek, sampleData} from './histories';
+import {
+  baseline,
+  days,
+  hardWeek,
+  sampleData,
+  unreadableMonth,
+} from './histories';
+
+export const PHONES = [
+  {width: 390, height: 844},
+  {width: 320, height: 568},
+];
 
 const MORNING = ['07:10', '08:05', '09:20', '10:20', '11:05', '12:25', '13:32'];
 const HASTY = [
@@ -53,6 +64,11 @@ const SCENES = {
   'setup-clash': [setup, fill({start: '20:00', end: '08:00'}), 'falls inside'],
   'setup-short': [setup, fill({end: '07:30'}), 'at least 60'],
   'setup-all-day': [setup, fill({end: '07:00'}), 'all 24 hours'],
+  'setup-late-day-change': [
+    setup,
+    fill({'day-change': '23:30'}),
+    'date before',
+  ],
   'setup-prefilled': [sample, tap('Lower to'), 'instead of 16'],
 
   'home-before-hours': [day('06:20'), 'have not started'],
@@ -121,6 +137,11 @@ const SCENES = {
   'monthly-one-record': [day('14:12', ['09:00']), tab('History'), 'Busiest'],
   'monthly-crowded': [crowdedDay, tab('History'), 'Busiest'],
   'monthly-empty': [day('14:12'), tab('History'), 'No records'],
+  'history-read-failed': [
+    after(unreadableMonth),
+    tab('History'),
+    "Couldn't read",
+  ],
   yearly: [sample, tab('History'), tab('Yearly'), tap('Previous year'), 'July'],
   'past-day': [december, tap('Tuesday 22 December'), 'first'],
   'past-day-empty': [
