@@ -33,6 +33,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       endMinute INTEGER NOT NULL,
       baselineDay INTEGER NOT NULL
     ) WITHOUT ROWID`,
+    'CREATE INDEX DayTargetByTarget ON DayTarget (baselineDay, dailyTarget, logicalDate)',
     `CREATE TABLE BaselineSession (
       id INTEGER PRIMARY KEY,
       startDate TEXT NOT NULL,

@@ -10,6 +10,21 @@ type DayTargetCalls = Pick<
 
 const COLUMNS = 'logicalDate, dailyTarget, startMinute, endMinute, baselineDay';
 
+// Hops through the index from one distinct target to the next. Walking back day
+// by day would read the whole history of a target that has never changed.
+const SELECT_LAST_TWO_TARGETS = `SELECT target FROM (
+  WITH RECURSIVE used(target) AS (
+    SELECT 0 UNION ALL
+    SELECT (SELECT MIN(dailyTarget) FROM DayTarget
+            WHERE baselineDay = 0 AND dailyTarget > target)
+    FROM used WHERE target IS NOT NULL
+  )
+  SELECT target, (SELECT MAX(logicalDate) FROM DayTarget
+                  WHERE baselineDay = 0 AND dailyTarget = target
+                  AND logicalDate < ?) AS lastDay
+  FROM used
+) WHERE lastDay IS NOT NULL ORDER BY lastDay DESC LIMIT 2`;
+
 export function dayTargetCalls(driver: SqlDriver): DayTargetCalls {
   return {
     async upsertDayTarget(target) {
@@ -38,13 +53,11 @@ export function dayTargetCalls(driver: SqlDriver): DayTargetCalls {
     },
 
     async previousTarget(dailyTarget, date) {
-      const {rows} = await driver.execute<{dailyTarget: number}>(
-        `SELECT dailyTarget FROM DayTarget
-         WHERE dailyTarget <> ? AND logicalDate < ? AND baselineDay = 0
-         ORDER BY logicalDate DESC LIMIT 1`,
-        [dailyTarget, date],
+      const {rows} = await driver.execute<{target: number}>(
+        SELECT_LAST_TWO_TARGETS,
+        [date],
       );
-      return rows[0]?.dailyTarget ?? null;
+      return rows.find(row => row.target !== dailyTarget)?.target ?? null;
     },
   };
 }
