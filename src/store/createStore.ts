@@ -27,14 +27,23 @@ export interface AppStore {
   persistor: Persistor;
 }
 
-export function createStore(services: StoreServices): AppStore {
+export function createStore(
+  services: StoreServices,
+  onFlagsNotSaved?: () => void,
+): AppStore {
   const store = configureStore({
     reducer: {
       clock: clockSlice.reducer,
       journal: journalSlice.reducer,
       flags: persistReducer<FlagsState>(
-        // With a timeout, a slow read would be overwritten by the defaults.
-        {key: 'flags', version: 1, storage: services.flagStorage, timeout: 0},
+        {
+          key: 'flags',
+          version: 1,
+          storage: services.flagStorage,
+          writeFailHandler: onFlagsNotSaved,
+          // With a timeout, a slow read would be overwritten by the defaults.
+          timeout: 0,
+        },
         flagsSlice.reducer,
       ),
     },

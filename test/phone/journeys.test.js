@@ -75,3 +75,19 @@ test('a failed write says so, keeps the count and can be tried again', async () 
   await app.tap('Undo');
   expect(app.labels('home-count')).toEqual(['Today: 0 of 16']);
 });
+
+test('a preference that could not be written says so', async () => {
+  const app = await launchAndRecord();
+  await app.tab('Settings');
+  jest
+    .spyOn(app.phone.flags, 'setItem')
+    .mockRejectedValueOnce(new Error('disk full'));
+  // Outside a release, redux-persist also logs the failure.
+  console.error.mockImplementationOnce(() => {});
+
+  await app.tap('24-hour times', 'switch');
+
+  expect(
+    app.shows("Couldn't save your preferences. Your phone may be full."),
+  ).toBe(true);
+});

@@ -13,7 +13,7 @@ interface Props extends IconRowProps {
 
 const TRAVEL = 20;
 
-/** The whole row is the switch, and it moves only once the change is saved. */
+/** The whole row is the switch, and it moves only when `isOn` does. */
 export function SwitchRow({isOn, onChange, ...row}: Props): ReactElement {
   const colors = useColors();
   const track = {backgroundColor: isOn ? colors.accent : colors.toggleOff};
