@@ -1,6 +1,11 @@
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import type {DateRange, LogicalDate, Month} from '../pace/calendar';
+import {
+  yearOf,
+  type DateRange,
+  type LogicalDate,
+  type Month,
+} from '../pace/calendar';
 
 const DATE_STYLES = {
   long: 'EEEE d MMM',
@@ -33,5 +38,6 @@ export function formatMonth(
 
 export function formatDateRange({from, to}: DateRange): string {
   const end = formatDate(to, 'withYear');
-  return from === to ? end : `${formatDate(from, 'dayAndMonth')} – ${end}`;
+  const style = yearOf(from) === yearOf(to) ? 'dayAndMonth' : 'withYear';
+  return from === to ? end : `${formatDate(from, style)} – ${end}`;
 }

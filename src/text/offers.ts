@@ -13,9 +13,11 @@ export function wordOffer(offer: Offer, pace: Pace): OfferWords {
   if (offer.kind === 'stepDown') {
     const before = formatBaseInterval(pace);
     const after = formatBaseInterval({...pace, dailyTarget: offer.target});
+    const change =
+      before === after ? 'by under a minute' : `from ${before} to ${after}`;
     return {
       title: 'A steady week',
-      line: `A target of ${offer.target} would lengthen your Base Interval from ${before} to ${after}.`,
+      line: `A target of ${offer.target} would lengthen your Base Interval ${change}.`,
       accept: `Lower to ${offer.target}`,
     };
   }

@@ -2,6 +2,7 @@ import {formatDate, formatDateRange} from '../../src/text/dates';
 import {formatInterval, formatSince} from '../../src/text/durations';
 import {counted, formatAverage} from '../../src/text/figures';
 import {wordChange} from '../../src/text/history';
+import {wordOffer} from '../../src/text/offers';
 import {formatHourSpan, formatHours, formatTime} from '../../src/text/times';
 import {minute, plan} from '../support/times';
 
@@ -58,11 +59,24 @@ test('counts, dates and changes', () => {
   ]);
   expect(formatDate('2027-01-07', 'long')).toBe('Thursday 7 Jan');
   expect(formatDateRange({from: '2026-12-30', to: '2027-01-07'})).toBe(
-    '30 Dec – 7 Jan 2027',
+    '30 Dec 2026 – 7 Jan 2027',
+  );
+  expect(formatDateRange({from: '2027-01-02', to: '2027-01-07'})).toBe(
+    '2 Jan – 7 Jan 2027',
   );
   expect([-3.2, 0, 1].map(change => wordChange(change, 'May'))).toEqual([
     '3.2 fewer a day than May',
     'As many a day as May',
     '1.0 more a day than May',
   ]);
+});
+
+test.each([
+  [16, '07:00-23:00', 14, 'from 60 min to 69 min'],
+  [80, '08:00-18:00', 72, 'by under a minute'],
+])('a step down from %i in %s', (current, hours, target, change) => {
+  const {line} = wordOffer({kind: 'stepDown', target}, plan(current, hours));
+  expect(line).toBe(
+    `A target of ${target} would lengthen your Base Interval ${change}.`,
+  );
 });

@@ -4,6 +4,7 @@ import {CardTitle} from '../../components/CardTitle';
 import type {IconName} from '../../components/Icon';
 import {IconRow} from '../../components/IconRow';
 import {Words} from '../../components/Words';
+import {FULL_DAYS_NEEDED} from '../../pace/baseline';
 import {shiftMonth} from '../../pace/calendar';
 import type {MonthReport} from '../../store/historyReads';
 import {formatMonth} from '../../text/dates';
@@ -43,7 +44,8 @@ export function Comparisons({
       <Words size={12} color="muted">
         Counts only finished days that hold records, so a forgotten day never
         looks like progress.
-        {report.againstBaseline !== null && ' The Baseline is your first one.'}
+        {report.againstBaseline !== null &&
+          ` The Baseline is your first with ${FULL_DAYS_NEEDED} full days or more.`}
       </Words>
     </Card>
   );
