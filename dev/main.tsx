@@ -18,6 +18,8 @@ if (window.innerWidth >= WIDE_FROM && window.parent === window) {
 } else {
   // Without this, hidden tabs stay visible in a browser.
   enableScreens();
+  // React Navigation would name the page after each route, such as FirstSetup.
+  Object.defineProperty(document, 'title', {get: () => 'Lull', set() {}});
   const [{services, controls}] = await Promise.all([
     createPreview(),
     loadFonts(),

@@ -18,7 +18,7 @@ import {ColorsProvider} from './theme/useColors';
 
 export function App({services}: {services: Services}): ReactElement {
   return (
-    <GestureHandlerRootView role="main" style={styles.app}>
+    <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider value={services}>
           <ToastProvider>

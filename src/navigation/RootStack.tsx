@@ -34,7 +34,7 @@ export function RootStack(): ReactElement {
   );
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer theme={theme}>
       <Stack.Navigator
         screenOptions={{headerShown: false}}
         screenLayout={onBackdrop}>
