@@ -71,3 +71,7 @@ export function wasOnAtEndOf(
 export function isOver({count, target}: TargetedDay): boolean {
   return target !== null && count > target;
 }
+
+export function isAtTarget({count, target}: TargetedDay): boolean {
+  return count === target;
+}

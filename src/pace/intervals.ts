@@ -13,7 +13,7 @@ export interface DayEntry {
   badge: IntervalBadge | null;
 }
 
-export function intervalBadge(interval: number, pace: Pace): IntervalBadge {
+function intervalBadge(interval: number, pace: Pace): IntervalBadge {
   const gap = gapToBase(pace, interval);
   if (Math.abs(gap) <= 1) {
     return 'equal';

@@ -20,7 +20,6 @@ export type Offer =
   | {
       kind: 'easeOff';
       week: TargetedDay[];
-      daysOver: number;
       /** The previous target, when going back to it would be easier. */
       target: number | null;
     };
@@ -52,7 +51,7 @@ export function offerAfter(
 
   const daysOver = week.filter(isOver).length;
   if (daysOver >= HARD_LEAST_OVER) {
-    return {kind: 'easeOff', week, daysOver, target: null};
+    return {kind: 'easeOff', week, target: null};
   }
   const target = stepDownFrom(dailyTarget);
   const steady =

@@ -1,7 +1,5 @@
 import {
   baselineDays,
-  groupByDay,
-  innerDays,
   spanOf,
   suggestedTarget,
   usualHours,
@@ -11,6 +9,7 @@ import {
 import type {DateRange} from '../pace/calendar';
 import type {BaselineSession} from '../pace/types';
 import type {Thunk} from './createStore';
+import {readFullDays} from './fullDays';
 import {query} from './query';
 import {selectDate, selectSettings} from './selectors';
 
@@ -55,7 +54,7 @@ export function readBaseline(
     }
 
     const {span} = shown;
-    const fullDays = groupByDay(await tx.recordsInRange(innerDays(span)));
+    const fullDays = await readFullDays(tx, span);
     return {
       shown: {
         ...shown,

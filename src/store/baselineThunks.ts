@@ -1,7 +1,8 @@
-import {baselineFigures, groupByDay, innerDays, spanOf} from '../pace/baseline';
+import {baselineFigures, spanOf} from '../pace/baseline';
 import type {RepositoryCalls} from '../storage/Repository';
 import {commitToToday} from './commit';
 import type {Thunk} from './createStore';
+import {readFullDays} from './fullDays';
 import {syncDayTarget} from './syncDayTarget';
 import type {Today} from './today';
 
@@ -43,7 +44,7 @@ export function stopBaseline(): Thunk<Promise<number | null>> {
         return null;
       }
       const span = spanOf(running, today.date);
-      const fullDays = groupByDay(await tx.recordsInRange(innerDays(span)));
+      const fullDays = await readFullDays(tx, span);
       await tx.stopBaseline(running.id, span.to, baselineFigures(fullDays));
       await setRunningBaseline(tx, today, null);
       return running.id;

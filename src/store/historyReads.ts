@@ -1,4 +1,4 @@
-import {hasEnoughDays, innerDays, spanOf} from '../pace/baseline';
+import {hasEnoughDays, spanOf} from '../pace/baseline';
 import {
   earlier,
   later,
@@ -28,6 +28,7 @@ import {asLived} from '../pace/time';
 import type {Pace} from '../pace/types';
 import type {RepositoryCalls} from '../storage/Repository';
 import type {Thunk} from './createStore';
+import {countFullDays} from './fullDays';
 import {query} from './query';
 import {readStoredDays} from './recentDays';
 import {selectDate, selectEntries, selectSettings} from './selectors';
@@ -73,7 +74,7 @@ async function readFirstBaseline(
   if (!session) {
     return tallyOf([]);
   }
-  const fullDays = await tx.countsByDay(innerDays(spanOf(session, today)));
+  const fullDays = await countFullDays(tx, spanOf(session, today));
   return hasEnoughDays(fullDays.length)
     ? tallyOf(fullDays)
     : readFirstBaseline(tx, today, session.id);

@@ -1,8 +1,9 @@
-import {dayNumberOf, innerDays, spanOf} from '../pace/baseline';
+import {dayNumberOf, spanOf} from '../pace/baseline';
 import {datesIn, type DateRange} from '../pace/calendar';
 import {withTargets, type StoredDays} from '../pace/dayTargets';
 import {offerAfter, wayBack, weekBefore, type Offer} from '../pace/offer';
 import type {RepositoryCalls} from '../storage/Repository';
+import {countFullDays} from './fullDays';
 import type {Today} from './today';
 
 export interface BaselineProgress {
@@ -41,7 +42,7 @@ export async function readRecentDays(
   );
   if (running) {
     const span = spanOf(running, date);
-    const fullDays = (await tx.countsByDay(innerDays(span))).length;
+    const fullDays = (await countFullDays(tx, span)).length;
     return {baseline: {day: dayNumberOf(span), fullDays}, offer: null};
   }
 

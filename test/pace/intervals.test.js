@@ -1,4 +1,4 @@
-import {entriesOf, intervalBadge, intervalsOf} from '../../src/pace/intervals';
+import {entriesOf, intervalsOf} from '../../src/pace/intervals';
 import {plan} from '../support/times';
 import {recordsAt} from './fixtures';
 
@@ -6,12 +6,12 @@ const badges = (records, pace) =>
   entriesOf(records, pace, () => 0).map(entry => entry.badge);
 
 test.each([
-  [58, 'shorter'],
-  [59, 'equal'],
-  [61, 'equal'],
-  [62, 'longer'],
-])('%i minutes against 60 is %s', (interval, badge) => {
-  expect(intervalBadge(interval, plan(16))).toBe(badge);
+  ['08:58', 'shorter'],
+  ['08:59', 'equal'],
+  ['09:01', 'equal'],
+  ['09:02', 'longer'],
+])('08:00 to %s, against 60 minutes, is %s', (time, badge) => {
+  expect(badges(recordsAt(['08:00', time]), plan(16))).toEqual([badge, null]);
 });
 
 test('badges use the unrounded Base Interval, latest first', () => {

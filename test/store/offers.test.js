@@ -147,7 +147,6 @@ describe('after a hard week at 3', () => {
 
       expect(lull.select(selectOffer)).toMatchObject({
         kind: 'easeOff',
-        daysOver: 5,
         target,
       });
     },

@@ -4,6 +4,7 @@ import {Card} from '../../components/Card';
 import {Legend, type LegendKey} from '../../components/Legend';
 import {Words} from '../../components/Words';
 import {weekdayOf, type LogicalDate} from '../../pace/calendar';
+import {isAtTarget} from '../../pace/dayTargets';
 import type {HistoryDay} from '../../pace/history';
 import {sequence} from '../../pace/numbers';
 import {useScreenSize} from '../../theme/useScreenSize';
@@ -67,12 +68,7 @@ export function Calendar({days, today, onOpenDay}: Props): ReactElement {
         </View>
       ))}
       <View style={styles.legend}>
-        <Legend
-          keys={[
-            days.some(day => day.count === day.target) && AT_TARGET,
-            ...symbols,
-          ]}
-        />
+        <Legend keys={[days.some(isAtTarget) && AT_TARGET, ...symbols]} />
       </View>
     </Card>
   );

@@ -4,6 +4,7 @@ import {Icon} from '../../components/Icon';
 import type {LegendKey} from '../../components/Legend';
 import {Tappable} from '../../components/Tappable';
 import {Words} from '../../components/Words';
+import {isAtTarget} from '../../pace/dayTargets';
 import type {DayKind, HistoryDay} from '../../pace/history';
 import {describeDay} from '../../text/history';
 import {metrics, type ColorName} from '../../theme/tokens';
@@ -24,10 +25,10 @@ export const DAY_SYMBOLS: Partial<Record<DayKind, LegendKey>> = {
   empty: {icon: 'remove', color: 'text', label: 'nothing recorded'},
 };
 
-function groundOf({kind, count, target}: HistoryDay): ColorName {
-  switch (kind) {
+function groundOf(day: HistoryDay): ColorName {
+  switch (day.kind) {
     case 'within':
-      return count === target ? 'cellAtTarget' : 'cellUnder';
+      return isAtTarget(day) ? 'cellAtTarget' : 'cellUnder';
     case 'over':
       return 'cellOver';
     case 'baseline':
